@@ -1,0 +1,22 @@
+// Without this, jest-expo replaces fetch with a stub.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = ['nanoid', 'make-plural', '@shopify/flash-list'];
+const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transformIgnorePatterns: [
+      nodeModulesPattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  })),
+};

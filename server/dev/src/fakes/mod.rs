@@ -1,0 +1,19 @@
+//! HTTP servers that speak the protocols of the external services.
+
+use axum::Router;
+use tokio::net::TcpListener;
+use url::Url;
+
+/// All fakes, each served under its own path prefix of `url`.
+pub struct Fakes {
+    pub url: Url,
+}
+
+impl Fakes {
+    /// Serves the fakes on `listener`, which clients reach at `url`.
+    pub async fn start(listener: TcpListener, url: Url) -> anyhow::Result<Self> {
+        let router = Router::new();
+        tokio::spawn(axum::serve(listener, router).into_future());
+        Ok(Self { url })
+    }
+}

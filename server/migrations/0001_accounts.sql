@@ -1,0 +1,40 @@
+CREATE TYPE user_role AS ENUM ('admin', 'expert');
+
+CREATE TABLE stations (
+    station_id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    name text NOT NULL,
+    registry_no text,
+    lat double precision NOT NULL,
+    lon double precision NOT NULL,
+    time_zone text NOT NULL,
+    invite_code text NOT NULL UNIQUE,
+    trial_ends_at timestamptz NOT NULL,
+    paid_until timestamptz,
+    cloud_root_directory text NOT NULL DEFAULT 'Inspections',
+    -- Incremented in the transaction of each change to an accepted inspection. The row lock orders
+    -- the commits, whereas a timestamp or a sequence would let a reader skip a late commit.
+    change_counter bigint NOT NULL DEFAULT 0,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    -- Set by account deletion; a scheduled job then purges the station.
+    deleted_at timestamptz
+);
+
+CREATE TABLE users (
+    user_id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    email text NOT NULL UNIQUE,
+    station_id uuid REFERENCES stations,
+    role user_role,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    CHECK ((station_id IS NULL) = (role IS NULL))
+);
+
+CREATE INDEX users_station_index ON users (station_id);
+CREATE UNIQUE INDEX users_administrator_index ON users (station_id) WHERE role = 'admin';
+
+CREATE TABLE sessions (
+    session_id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    last_used_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE INDEX sessions_user_index ON sessions (user_id);

@@ -1,0 +1,39 @@
+use axum::extract::DefaultBodyLimit;
+use axum::{Router, middleware};
+use tower_http::cors::CorsLayer;
+use utoipa_axum::router::OpenApiRouter;
+
+use super::{ErrorCode, Problem};
+use crate::state::AppState;
+use crate::{accounts, auth, events};
+
+const MAX_JSON_BYTE_COUNT: usize = 64 * 1024;
+
+pub type ApiRouter = OpenApiRouter<AppState>;
+
+/// Routes that take no `Authorization` header.
+pub(super) fn build_public_routes() -> ApiRouter {
+    ApiRouter::new().merge(events::build_public_routes())
+}
+
+/// Routes behind the session middleware.
+pub(super) fn build_authenticated_routes() -> ApiRouter {
+    ApiRouter::new()
+        .merge(accounts::build_routes())
+        .merge(auth::build_routes())
+}
+
+pub fn build_router(state: AppState) -> Router {
+    let session_layer = middleware::from_fn_with_state(state.clone(), auth::require_session);
+    let routes = build_authenticated_routes()
+        .route_layer(session_layer)
+        .merge(build_public_routes());
+    Router::from(routes)
+        .fallback(async || Problem::not_found("route"))
+        .method_not_allowed_fallback(async || {
+            Problem::new(ErrorCode::MethodNotAllowed, "method not allowed")
+        })
+        .layer(DefaultBodyLimit::max(MAX_JSON_BYTE_COUNT))
+        .layer(CorsLayer::very_permissive())
+        .with_state(state)
+}

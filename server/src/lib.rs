@@ -1,0 +1,16 @@
+//! The Rakurs API server: receives inspection photos from phones and delivers them to cloud drives.
+
+pub mod accounts;
+pub mod application;
+pub mod auth;
+pub mod cloud;
+pub mod config;
+pub mod database;
+pub mod events;
+pub mod http;
+pub mod mail;
+pub mod photos;
+pub mod scheduler;
+pub mod state;
+pub mod stations;
+pub mod validation;

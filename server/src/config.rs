@@ -1,3 +1,4 @@
+use axum::http::HeaderValue;
 use hmac::{Hmac, KeyInit, Mac};
 use secrecy::{ExposeSecret, SecretString};
 use sha2::Sha256;
@@ -19,6 +20,9 @@ pub struct Config {
     /// At least 32 random characters, from which every signing and encryption key is derived.
     #[arg(long, env = "SECRET_KEY", hide_env_values = true)]
     pub secret_key: SecretString,
+    /// Comma-separated origins whose web pages may call the API. The phone app needs none.
+    #[arg(long, env = "ALLOWED_ORIGINS", value_delimiter = ',')]
+    pub allowed_origins: Vec<HeaderValue>,
     #[command(flatten)]
     pub photos: PhotoConfig,
 }

@@ -10,6 +10,7 @@ pub mod events;
 pub mod http;
 pub mod mail;
 pub mod photos;
+pub mod process;
 pub mod scheduler;
 pub mod state;
 pub mod stations;

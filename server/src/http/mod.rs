@@ -1,5 +1,6 @@
 //! What every route shares: errors, extractors, the router and the OpenAPI document.
 
+mod cors;
 mod error;
 mod error_code;
 mod extract;

@@ -1,8 +1,8 @@
 use axum::extract::DefaultBodyLimit;
 use axum::{Router, middleware};
-use tower_http::cors::CorsLayer;
 use utoipa_axum::router::OpenApiRouter;
 
+use super::cors::build_cors_layer;
 use super::{ErrorCode, Problem};
 use crate::state::AppState;
 use crate::{accounts, auth, events};
@@ -34,6 +34,6 @@ pub fn build_router(state: AppState) -> Router {
             Problem::new(ErrorCode::MethodNotAllowed, "method not allowed")
         })
         .layer(DefaultBodyLimit::max(MAX_JSON_BYTE_COUNT))
-        .layer(CorsLayer::very_permissive())
+        .layer(build_cors_layer(&state.config.allowed_origins))
         .with_state(state)
 }

@@ -1,5 +1,7 @@
 //! HTTP servers that speak the protocols of the external services.
 
+pub mod mailbox;
+
 use axum::Router;
 use tokio::net::TcpListener;
 use url::Url;
@@ -12,7 +14,7 @@ pub struct Fakes {
 impl Fakes {
     /// Serves the fakes on `listener`, which clients reach at `url`.
     pub async fn start(listener: TcpListener, url: Url) -> anyhow::Result<Self> {
-        let router = Router::new();
+        let router = Router::new().merge(mailbox::build_router());
         tokio::spawn(axum::serve(listener, router).into_future());
         Ok(Self { url })
     }

@@ -34,7 +34,24 @@ CREATE UNIQUE INDEX users_administrator_index ON users (station_id) WHERE role =
 CREATE TABLE sessions (
     session_id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    last_used_at timestamptz NOT NULL DEFAULT now()
+    last_used_at timestamptz NOT NULL DEFAULT now(),
+    -- Removal from the team keeps the row, so that the phone can be told why its token ended.
+    is_revoked_by_removal boolean NOT NULL DEFAULT false
 );
 
 CREATE INDEX sessions_user_index ON sessions (user_id);
+
+-- Both hashes are keyed, so a copy of the database reveals neither the address nor the code.
+CREATE TABLE sign_in_codes (
+    email_hash bytea PRIMARY KEY,
+    code_hash bytea NOT NULL,
+    failure_count integer NOT NULL DEFAULT 0,
+    expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE rate_limit_counters (
+    -- A keyed hash of the limit's name and its subject: an e-mail address, an IP address or a user.
+    counter_key bytea PRIMARY KEY,
+    request_count bigint NOT NULL,
+    expires_at timestamptz NOT NULL
+);

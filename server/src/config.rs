@@ -5,6 +5,7 @@ use sha2::Sha256;
 use url::Url;
 
 use crate::photos::PhotoConfig;
+use crate::rate_limit::RateLimitConfig;
 
 #[derive(Clone, clap::Parser)]
 pub struct Config {
@@ -25,6 +26,8 @@ pub struct Config {
     pub allowed_origins: Vec<HeaderValue>,
     #[command(flatten)]
     pub photos: PhotoConfig,
+    #[command(flatten)]
+    pub rate_limits: RateLimitConfig,
 }
 
 impl Config {

@@ -11,6 +11,7 @@ pub mod http;
 pub mod mail;
 pub mod photos;
 pub mod process;
+pub mod rate_limit;
 pub mod scheduler;
 pub mod state;
 pub mod stations;

@@ -2,18 +2,18 @@
 
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::auth;
 use crate::state::AppState;
+use crate::{auth, rate_limit};
 
 const EVERY_HOUR: &str = "0 0 * * * *";
 
 /// Starts the jobs, and returns a future that stops them at shutdown.
 pub async fn start_scheduler(state: AppState) -> anyhow::Result<impl Future<Output = ()>> {
-    let jobs = [create_job(
-        &state,
-        EVERY_HOUR,
-        auth::sessions::purge_idle_sessions,
-    )?];
+    let jobs = [
+        create_job(&state, EVERY_HOUR, auth::purge_expired_codes)?,
+        create_job(&state, EVERY_HOUR, auth::sessions::purge_idle_sessions)?,
+        create_job(&state, EVERY_HOUR, rate_limit::purge_expired_counters)?,
+    ];
     let mut scheduler = JobScheduler::new().await?;
     for job in jobs {
         scheduler.add(job).await?;

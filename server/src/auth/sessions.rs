@@ -43,7 +43,7 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Call
     let session_id =
         decode_session_id(state, token).map_err(|_| create_unauthenticated_problem())?;
     let session = sqlx::query!(
-        r#"SELECT user_id, station_id, role AS "role: Role", last_used_at
+        r#"SELECT user_id, station_id, role AS "role: Role", last_used_at, is_revoked_by_removal
            FROM sessions JOIN users USING (user_id)
            WHERE session_id = $1 AND last_used_at > $2"#,
         session_id,
@@ -52,6 +52,12 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Call
     .fetch_optional(&state.pool)
     .await?
     .ok_or_else(create_unauthenticated_problem)?;
+    if session.is_revoked_by_removal {
+        return Err(Problem::new(
+            ErrorCode::RemovedFromStation,
+            "the session ended when its user was removed from the station",
+        ));
+    }
     if Utc::now() - session.last_used_at > LAST_USE_PRECISION {
         sqlx::query!(
             "UPDATE sessions SET last_used_at = now() WHERE session_id = $1",

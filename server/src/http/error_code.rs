@@ -18,6 +18,7 @@ pub enum ErrorCode {
     CloudScopeMissing,
     CloudAccountUnsupported,
     Unauthenticated,
+    RemovedFromStation,
     SubscriptionExpired,
     NotStationMember,
     AdministratorRequired,
@@ -58,7 +59,7 @@ impl ErrorCode {
             | CloudAuthorizationExpired
             | CloudScopeMissing
             | CloudAccountUnsupported => StatusCode::BAD_REQUEST,
-            Unauthenticated => StatusCode::UNAUTHORIZED,
+            Unauthenticated | RemovedFromStation => StatusCode::UNAUTHORIZED,
             SubscriptionExpired => StatusCode::PAYMENT_REQUIRED,
             NotStationMember | AdministratorRequired | DraftAuthorRequired => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,

@@ -5,7 +5,7 @@ use utoipa_axum::router::OpenApiRouter;
 use super::cors::build_cors_layer;
 use super::{ErrorCode, Problem};
 use crate::state::AppState;
-use crate::{accounts, auth, events};
+use crate::{accounts, auth, events, stations};
 
 const MAX_JSON_BYTE_COUNT: usize = 64 * 1024;
 
@@ -13,7 +13,9 @@ pub type ApiRouter = OpenApiRouter<AppState>;
 
 /// Routes that take no `Authorization` header.
 pub(super) fn build_public_routes() -> ApiRouter {
-    ApiRouter::new().merge(events::build_public_routes())
+    ApiRouter::new()
+        .merge(auth::build_public_routes())
+        .merge(events::build_public_routes())
 }
 
 /// Routes behind the session middleware.
@@ -21,6 +23,7 @@ pub(super) fn build_authenticated_routes() -> ApiRouter {
     ApiRouter::new()
         .merge(accounts::build_routes())
         .merge(auth::build_routes())
+        .merge(stations::build_routes())
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -33,13 +33,13 @@ const WINDOWS = renderRepeated(
 
 const TOOL_CABINET = `${renderSoftEllipse('shadow', [-800, 34], [190, 26], 0.7)}
   <path d="M-890,10 v14 M-710,10 v14" stroke="#17191c" stroke-width="24"/>
-  <rect x="-920" y="-240" width="240" height="250" rx="6" fill="#9d2f2c"/>
+  <rect x="-920" y="-240" width="240" height="250" rx="6" fill="#39414b"/>
   <rect x="-926" y="-252" width="252" height="16" rx="4" fill="#23272c"/>
   ${renderRepeated(
     5,
     (
       index,
-    ) => `<rect x="-906" y="${index * 46 - 226}" width="212" height="40" rx="3" fill="#b63b36"/>
+    ) => `<rect x="-906" y="${index * 46 - 226}" width="212" height="40" rx="3" fill="#505a66"/>
     <path d="M-880,${index * 46 - 216} h160" stroke="#d5d9dd" stroke-width="5"/>`,
   )}
   <rect x="-890" y="-440" width="180" height="140" fill="#f2f4f5" stroke="#8a939c" stroke-width="5"/>

@@ -26,7 +26,7 @@ function renderReflections(bodyPath: string): string {
   return `<path d="M-176,-80 Q0,-89 220,-98 V-72 Q0,-64 -176,-72 Z" fill="url(#shade)" fill-opacity=".5"/>
     ${renderSoftStroke('M-172,-83 Q0,-92 215,-101', '#fff', 8, 0.4)}
     <path d="M-176,-80 Q0,-89 220,-98" stroke="#fff" stroke-opacity=".55" stroke-width=".6"/>
-    ${renderSoftEllipse('shadow', [-5, -54], [125, 17], 0.38)}
+    ${renderSoftEllipse('shadow', [-5, -54], [150, 18], 0.28)}
     <path d="M-88,-39 Q10,-41 88,-52 L80,-30 H-86 Z" fill="url(#sheen)" fill-opacity=".5"/>
     ${renderSoftEllipse('highlight', [-40, -75], [70, 14], 0.2)}
     ${renderSoftEllipse('shadow', [-228, -50], [36, 70], 0.5)}
@@ -68,7 +68,7 @@ export function renderProfile(bodyType: BodyType): string {
     </g>
     <path d="M-226,-47 L-205,-46 Q-200,-45 -199,-40 L-198,-33 H-226 Z" fill="#0e1013"/>
     <path d="M209,-46 H224" stroke="#8f1018" stroke-width="2.5"/>`;
-  const roofRail = `<path d="M-8,-148 Q0,-153 20,-153.5 Q100,-155 150,-149.5 L160,-145.5 M72,-153 v3"
+  const roofRail = `<path d="M-8,-147 Q0,-151 20,-151.5 Q100,-153 150,-148 L162,-144 M72,-152 v3"
     stroke="#2b2f35" stroke-width="2.6"/>`;
 
   return `<path d="M-170,-40 H180 V${-15 - lift} H-170 Z" fill="#060708"/>

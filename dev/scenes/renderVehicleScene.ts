@@ -5,7 +5,7 @@ import { renderFront } from './renderFront';
 import { renderHall } from './renderHall';
 import { renderProfile } from './renderProfile';
 import { renderRear } from './renderRear';
-import { renderSoftEllipse, renderSoftStroke } from './shading';
+import { renderSoftEllipse } from './shading';
 
 interface VehicleScene {
   plate: string;
@@ -27,13 +27,13 @@ const PAINTS = [
 const END_FRAMING = {
   scale: 6.5,
   groundY: 1215,
-  halfLength: 88,
+  halfLength: 97,
   laneMarking: 'M400,0 h14 L960,600 h-44 Z M-400,0 h-14 L-960,600 h44 Z',
 };
 const PROFILE_FRAMING = {
   scale: 3.75,
   groundY: 1040,
-  halfLength: 205,
+  halfLength: 220,
   laneMarking: 'M-960,76 h1920 v9 h-1920 Z M-960,330 h1920 v22 h-1920 Z',
 };
 
@@ -72,8 +72,10 @@ export function renderVehicleScene({ plate, side, phase }: VehicleScene): string
     <defs>${renderGradients(selectByHash<Paint>(PAINTS, hash))}</defs>
     ${renderHall(phase === 'exit', laneMarking)}
     <g transform="translate(0 ${groundY}) scale(${scale})">
-      ${renderSoftEllipse('shadow', [0, -6], [halfLength * 1.6, 36], 0.8)}
-      ${renderSoftStroke(`M${8 - halfLength},-11 H${halfLength - 8}`, '#04060a', 36, 2.2)}
+      ${renderSoftEllipse('shadow', [0, -6], [halfLength * 1.6, 36], 0.7)}
+      <filter id="blur" y="-.5" height="2"><feGaussianBlur stdDeviation="3"/></filter>
+      <path d="M${-halfLength},3 H${halfLength} l-10,-31 H${10 - halfLength} Z" fill="#04060a"
+        fill-opacity=".85" filter="url(#blur)"/>
       ${renderVehicle(selectByHash(BODY_TYPES, hash), side, plate)}
     </g>
   </svg>`;

@@ -67,10 +67,15 @@ export const ILLUSTRATION_LAYERS = {
     ...createBadge('success', GLYPHS.check),
   ],
   noMatch: [
-    createShape(`${createRoundedRectPath(-62, -24, 124, 38, 7)} M28,-24 V14`),
-    { path: 'M-50,-5 h8 m8,0 h24 m8,0 h18 M38,-11 h14', stroke: 'borderStrong' },
-    createShape(`${createCirclePath(32, 16, 21)} M47,31 L62,46`),
-    { path: `M32,16 ${GLYPHS.cross}`, stroke: 'accent' },
+    createShape(`${createRoundedRectPath(-64, -30, 128, 44, 7)} M30,-30 V14`),
+    {
+      path: `M-54,1 l5,-14 l5,14 m-8.5,-4 h7 M-36,-13 l5,-4 v18 M-22,-13 c0,-5.5 9,-5.5 9,0.5
+        c0,4 -6,8 -9,13.5 h9 M-5,-17 h8.5 l-5,7 c8,-0.5 7,11 1,11 q-4,0 -4.5,-3
+        M12,-13 l9,14 m0,-14 l-9,14 M39,-20 h6 l-4,10 M50,-20 h6 l-4,10`,
+      stroke: 'borderStrong',
+    },
+    { path: 'M59.5,39.5 L70,50', stroke: 'accent' },
+    ...createBadge('accent', GLYPHS.cross),
   ],
   allUploaded: [
     CLOUD,

@@ -10,7 +10,8 @@ const TYRE = `<rect x="65" y="-50" width="23.5" height="50.5" rx="5" fill="url(#
 const DOOR_MIRROR = `<path d="M75,-101 L88,-104" stroke="#111316" stroke-width="4"/>
   <path d="M83,-104 V-111 Q83,-115 89,-115 Q103,-115 103.5,-107 Q103,-102 96,-102 Z"
     fill="url(#paintedPart)" stroke="#000" stroke-opacity=".35" stroke-width=".4"/>`;
-const ROOF_RAIL = '<path d="M53,-143 L51,-146.5 L45,-147.5 L44,-144" fill="#2b2f35" stroke="#2b2f35" stroke-width="2"/>';
+const ROOF_RAIL =
+  '<path d="M53,-143 L51,-146.5 L45,-147.5 L44,-144" fill="#2b2f35" stroke="#2b2f35" stroke-width="2"/>';
 
 /** Draws a window and the cabin behind it. `halfPath` is the half with x ≥ 0. */
 export function renderEndGlass(halfPath: string): string {

@@ -1,4 +1,11 @@
 //! Tests over HTTP, each against its own server, PostgreSQL database and fakes.
 
+mod events;
+mod mail;
 mod openapi;
+mod rate_limits;
+mod sessions;
+mod sign_in;
+mod stations;
 mod support;
+mod team;

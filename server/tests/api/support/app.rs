@@ -124,7 +124,7 @@ impl TestApp {
     }
 }
 
-async fn bind_listener() -> (TcpListener, Url) {
+pub async fn bind_listener() -> (TcpListener, Url) {
     let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
     let url = format!("http://{}", listener.local_addr().unwrap())
         .parse()

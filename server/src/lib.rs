@@ -3,10 +3,13 @@
 pub mod accounts;
 pub mod application;
 pub mod auth;
+pub mod billing;
 pub mod cloud;
 pub mod config;
+pub mod config_validation;
 pub mod database;
 pub mod events;
+pub mod health;
 pub mod http;
 pub mod mail;
 pub mod photos;

@@ -3,13 +3,15 @@
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{auth, rate_limit};
+use crate::{auth, billing, rate_limit};
 
+const EVERY_30_SECONDS: &str = "*/30 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
 
 /// Starts the jobs, and returns a future that stops them at shutdown.
 pub async fn start_scheduler(state: AppState) -> anyhow::Result<impl Future<Output = ()>> {
     let jobs = [
+        create_job(&state, EVERY_30_SECONDS, billing::reconcile_due_payments)?,
         create_job(&state, EVERY_HOUR, auth::purge_expired_codes)?,
         create_job(&state, EVERY_HOUR, auth::sessions::purge_idle_sessions)?,
         create_job(&state, EVERY_HOUR, rate_limit::purge_expired_counters)?,

@@ -11,12 +11,16 @@ pub fn build_dev_config(
     fakes_url: &Url,
     photo_directory: &Path,
 ) -> Config {
-    let _ = fakes_url;
     Config::parse_from([
         "rakurs-dev".to_owned(),
         format!("--database-url={database_url}"),
         format!("--public-url={public_url}"),
         "--secret-key=development-secret-key-of-32-characters".to_owned(),
         format!("--photo-directory={}", photo_directory.display()),
+        format!("--payment-gateway-url={fakes_url}sbp/api"),
+        format!(
+            "--payment-gateway-token={}",
+            crate::fakes::sbp::GATEWAY_TOKEN
+        ),
     ])
 }

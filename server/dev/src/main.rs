@@ -14,6 +14,8 @@ use rakurs_server::process::{init_logging, listen_for_shutdown_signal, report_re
 use tokio::net::TcpListener;
 use url::Url;
 
+const SIGN_IN_CODE_LIMIT: u32 = 1_000_000;
+
 /// The Rakurs API server, with fakes of the services that it calls.
 #[derive(Parser)]
 struct Arguments {
@@ -105,6 +107,9 @@ async fn start_api(arguments: &Arguments, fakes_url: &Url) -> anyhow::Result<App
         let preview_origin = format!("http://{host}:{}", arguments.port - 1);
         config.allowed_origins.push(preview_origin.parse()?);
     }
+    // A test run signs in hundreds of users from one IP address.
+    config.rate_limits.sign_in_code_limit_per_ip = SIGN_IN_CODE_LIMIT;
+    config.rate_limits.sign_in_code_limit_per_email = SIGN_IN_CODE_LIMIT;
     let mailer = Arc::new(MailboxClient::new(fakes_url)?);
     Application::start(config, mailer, listener).await
 }

@@ -1,9 +1,9 @@
 //! What every route shares: errors, extractors, the router and the OpenAPI document.
 
-mod cors;
 mod error;
 mod error_code;
 mod extract;
+mod layers;
 mod openapi;
 mod router;
 

@@ -1,13 +1,10 @@
-use axum::extract::DefaultBodyLimit;
 use axum::{Router, middleware};
 use utoipa_axum::router::OpenApiRouter;
 
-use super::cors::build_cors_layer;
+use super::layers::apply_layers;
 use super::{ErrorCode, Problem};
 use crate::state::AppState;
-use crate::{accounts, auth, events, stations};
-
-const MAX_JSON_BYTE_COUNT: usize = 64 * 1024;
+use crate::{accounts, auth, billing, events, health, stations};
 
 pub type ApiRouter = OpenApiRouter<AppState>;
 
@@ -15,7 +12,9 @@ pub type ApiRouter = OpenApiRouter<AppState>;
 pub(super) fn build_public_routes() -> ApiRouter {
     ApiRouter::new()
         .merge(auth::build_public_routes())
+        .merge(billing::build_public_routes())
         .merge(events::build_public_routes())
+        .merge(health::build_public_routes())
 }
 
 /// Routes behind the session middleware.
@@ -23,6 +22,7 @@ pub(super) fn build_authenticated_routes() -> ApiRouter {
     ApiRouter::new()
         .merge(accounts::build_routes())
         .merge(auth::build_routes())
+        .merge(billing::build_routes())
         .merge(stations::build_routes())
 }
 
@@ -31,12 +31,11 @@ pub fn build_router(state: AppState) -> Router {
     let routes = build_authenticated_routes()
         .route_layer(session_layer)
         .merge(build_public_routes());
-    Router::from(routes)
+    let router = Router::from(routes)
         .fallback(async || Problem::not_found("route"))
         .method_not_allowed_fallback(async || {
             Problem::new(ErrorCode::MethodNotAllowed, "method not allowed")
         })
-        .layer(DefaultBodyLimit::max(MAX_JSON_BYTE_COUNT))
-        .layer(build_cors_layer(&state.config.allowed_origins))
-        .with_state(state)
+        .with_state(state.clone());
+    apply_layers(router, &state.config.allowed_origins)
 }

@@ -1,8 +1,11 @@
 //! Tests over HTTP, each against its own server, PostgreSQL database and fakes.
 
+mod billing;
+mod dev_server;
 mod events;
 mod mail;
 mod openapi;
+mod production;
 mod rate_limits;
 mod sessions;
 mod sign_in;

@@ -4,11 +4,11 @@ use std::sync::Arc;
 
 use askama::Template;
 use async_trait::async_trait;
-use axum::Router;
 use axum::extract::State;
 use axum::response::Html;
 use axum::routing::get;
-use rakurs_server::http::{ApiResult, Json, Problem, Query};
+use axum::{Json, Router};
+use rakurs_server::http::{ApiResult, Problem, Query};
 use rakurs_server::mail::{Mail, Mailer};
 use serde::{Deserialize, Serialize};
 use url::Url;

@@ -9,6 +9,7 @@ mod wait;
 
 pub use app::{TestApp, bind_listener};
 pub use client::{TestClient, TestResponse};
+pub use database::TestDatabase;
 pub use event_socket::EventSocket;
 pub use sign_in::WRONG_CODE;
 pub use stations::{build_station_details, start_with_team};

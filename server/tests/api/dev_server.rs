@@ -1,0 +1,75 @@
+use rakurs_dev::database::prepare_database;
+use rakurs_dev::fakes::mailbox::MailboxClient;
+use rakurs_server::mail::{Mail, Mailer};
+use sqlx::migrate::MigrateDatabase;
+use sqlx::{Connection, PgConnection, Postgres};
+
+use crate::support::{TestApp, TestDatabase};
+
+/// Fails when the table already exists.
+async fn create_table(database: &TestDatabase) -> sqlx::Result<()> {
+    let mut connection = PgConnection::connect(&database.url).await.unwrap();
+    sqlx::query("CREATE TABLE marker ()")
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+async fn create_dev_database() -> TestDatabase {
+    let database = TestDatabase::create().await;
+    Postgres::drop_database(&database.url).await.unwrap();
+    prepare_database(&database.url, false).await.unwrap();
+    create_table(&database).await.unwrap();
+    database
+}
+
+#[tokio::test]
+async fn a_restart_keeps_the_database() {
+    let database = create_dev_database().await;
+
+    prepare_database(&database.url, false).await.unwrap();
+
+    assert!(create_table(&database).await.is_err());
+}
+
+#[tokio::test]
+async fn a_reset_empties_a_database_that_the_dev_server_created() {
+    let database = create_dev_database().await;
+
+    prepare_database(&database.url, true).await.unwrap();
+
+    assert!(create_table(&database).await.is_ok());
+}
+
+#[tokio::test]
+async fn a_reset_refuses_any_other_database() {
+    let database = TestDatabase::create().await;
+    create_table(&database).await.unwrap();
+
+    let error = prepare_database(&database.url, true).await.unwrap_err();
+
+    assert!(error.to_string().contains("did not create"), "{error}");
+    assert!(create_table(&database).await.is_err());
+}
+
+#[tokio::test]
+async fn the_mailbox_returns_the_latest_mail_of_a_recipient() {
+    let app = TestApp::start().await;
+    let mailer = MailboxClient::new(&app.fakes.url).unwrap();
+    for (recipient, subject) in [
+        ("a@example.com", "1"),
+        ("a@example.com", "2"),
+        ("b@example.com", "3"),
+    ] {
+        let mail = Mail {
+            recipient: recipient.into(),
+            subject: subject.into(),
+            body: String::new(),
+        };
+        mailer.send_mail(mail).await.unwrap();
+    }
+
+    let url = format!("{}mail/latest?recipient=a@example.com", app.fakes.url);
+
+    assert_eq!(app.anonymous.get(&url).await.body["subject"], "2");
+}

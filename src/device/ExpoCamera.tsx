@@ -1,0 +1,31 @@
+import { CameraView } from 'expo-camera';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { scalePicture } from './scalePicture';
+import type { CameraProps } from './types';
+
+export function ExpoCamera({ ref, isTorchOn, onReady, onError }: CameraProps): ReactElement {
+  const viewRef = useRef<CameraView>(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      // On Android, `exif` would leave the pixels unrotated and `skipProcessing` would never settle.
+      const picture = await viewRef.current!.takePictureAsync({ pictureRef: true, quality: 1 });
+      return scalePicture(picture);
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={viewRef}
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      ratio="4:3"
+      enableTorch={isTorchOn}
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+export const common = {
+  appName: 'Rakurs',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  save: 'Save',
+  retry: 'Retry',
+  share: 'Share',
+  loading: 'Loading',
+  offline: 'Offline',
+  openSettings: 'Open settings',
+  loadFailed: 'Could not load',
+  tabs: { log: 'Log', queue: 'Queue', subscription: 'Subscription', settings: 'Settings' },
+  cloudProviders: { yandex: 'Yandex Disk', google: 'Google Drive' },
+  unknownRoute: {
+    title: 'This page does not exist',
+    message: 'The link is wrong or out of date.',
+    action: 'Go to the start',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your inspections and photos are saved on this phone. Open the app again to continue.',
+    action: 'Open again',
+  },
+};

@@ -1,0 +1,28 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Ракурс',
+  back: 'Назад',
+  cancel: 'Отмена',
+  close: 'Закрыть',
+  save: 'Сохранить',
+  retry: 'Повторить',
+  share: 'Поделиться',
+  loading: 'Загрузка',
+  offline: 'Нет сети',
+  openSettings: 'Открыть настройки',
+  loadFailed: 'Не удалось загрузить',
+  tabs: { log: 'Журнал', queue: 'Очередь', subscription: 'Подписка', settings: 'Настройки' },
+  cloudProviders: { yandex: 'Яндекс Диск', google: 'Google Диск' },
+  unknownRoute: {
+    title: 'Такой страницы нет',
+    message: 'Ссылка неверная или устарела.',
+    action: 'На главную',
+  },
+  crash: {
+    title: 'Что-то пошло не так',
+    message:
+      'Осмотры и фото сохранены на телефоне. Откройте приложение заново и продолжайте работу.',
+    action: 'Открыть заново',
+  },
+};

@@ -1,0 +1,9 @@
+import { common } from './common';
+import { errors } from './errors';
+import { format } from './format';
+
+export const ru = {
+  common,
+  errors,
+  format,
+};

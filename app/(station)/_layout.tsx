@@ -1,0 +1,3 @@
+export { StationNavigator as default } from '../../src/screens/navigation/StationNavigator';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -9,6 +9,7 @@ const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
 module.exports = {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.{ts,tsx}'],

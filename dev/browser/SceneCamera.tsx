@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import {
+  type DragEvent,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
+
+import type { CameraProps } from '../../src/device/types';
+import type { Slot } from '../../src/domain/slots';
+import { captureImage, getSceneUrl } from './captureImage';
+import { getConditions } from './conditions';
+
+/** The stand-in camera. It sees a drawing of the route's vehicle and slot, or an image dropped on it. */
+export function SceneCamera({
+  ref,
+  isTorchOn,
+  onReady,
+  onError,
+}: CameraProps): ReactElement | null {
+  const { slot } = useLocalSearchParams<{ id: string; slot: Slot }>();
+  const [droppedImageUrl, setDroppedImageUrl] = useState<string | null>(null);
+  const imageUrl = droppedImageUrl ?? getSceneUrl('А123ВС 77', slot);
+  const { camera } = getConditions();
+
+  useImperativeHandle(ref, () => ({ takePicture: () => captureImage(imageUrl) }));
+
+  const reportState = useEffectEvent(camera === 'working' ? onReady : onError);
+  useEffect(() => {
+    if (camera !== 'starting') reportState();
+  }, [camera]);
+
+  function handleDrop(event: DragEvent): void {
+    event.preventDefault();
+    const [file] = event.dataTransfer.files;
+    if (file) setDroppedImageUrl(URL.createObjectURL(file));
+  }
+
+  if (camera !== 'working') return null;
+  return (
+    <img
+      alt=""
+      src={imageUrl}
+      onDragOver={(event) => event.preventDefault()}
+      onDrop={handleDrop}
+      style={{
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        objectFit: 'contain',
+        filter: isTorchOn ? 'brightness(1.2)' : undefined,
+      }}
+    />
+  );
+}

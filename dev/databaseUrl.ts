@@ -1,0 +1,6 @@
+/** Returns the address of `databaseName` on the PostgreSQL server that `DATABASE_URL` names. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}

@@ -1,0 +1,32 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { App } from '../src/App';
+import { createDevice } from '../src/device/createDevice';
+import type { Device } from '../src/device/types';
+import { Services } from '../src/services/Services';
+import { exposeControls } from './browser/controls';
+import { createBrowserDevice } from './browser/createBrowserDevice';
+
+/** The development server listens on the port after the bundler's. */
+function getApiUrl(bundlerHost: string): string {
+  const { hostname, port } = new URL(`http://${bundlerHost}`);
+  return `http://${hostname}:${Number(port) + 1}`;
+}
+
+function startApp(device: Device): Services {
+  const dependencies = { device, services: new Services(device) };
+  registerRootComponent(() => <App dependencies={dependencies} />);
+  return dependencies.services;
+}
+
+if (Platform.OS === 'web') {
+  void createBrowserDevice(getApiUrl(location.host)).then((device) =>
+    exposeControls(device, startApp(device)),
+  );
+} else {
+  startApp(createDevice(getApiUrl(Constants.expoConfig!.hostUri!)));
+}

@@ -1,0 +1,20 @@
+import { expect, getVisibleText, openApp, test } from '../support/app';
+import { captureState } from '../support/captureState';
+import { createAdministrator } from '../support/server';
+
+test('unknown route', async ({ page }) => {
+  await openApp(page, { path: '/unknown' });
+
+  await expect(getVisibleText(page, 'This page does not exist')).toBeVisible();
+  await captureState(page, 'fallback', 'unknown-route');
+});
+
+test('lost account cache without a server', async ({ page }) => {
+  await page.route('**/account', (route) => route.abort());
+  await openApp(page, { login: await createAdministrator() });
+  await page.evaluate(() => localStorage.removeItem('account'));
+  await page.reload();
+
+  await expect(getVisibleText(page, 'Could not load')).toBeVisible();
+  await captureState(page, 'fallback', 'account-unavailable');
+});

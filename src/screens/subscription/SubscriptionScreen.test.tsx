@@ -1,0 +1,80 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { buildAccount } from '../../testing/accounts';
+import { pressButton, renderSubscription } from '../../testing/renderSubscription';
+import { createProblemResponse } from '../../testing/stubServer';
+
+const PAST = '2020-01-01T00:00:00Z';
+
+test('a new station has 30 trial days', async () => {
+  await renderSubscription();
+
+  expect(screen.getByRole('heading', { name: 'Free trial' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('30 days left')).toBeOnTheScreen();
+});
+
+test('the paid-until date is in station time', async () => {
+  await renderSubscription({
+    account: buildAccount({ station: { paidUntil: '2099-02-28T22:00:00Z' } }),
+  });
+
+  expect(screen.getByText('Paid until 1 March 2099')).toBeOnTheScreen();
+});
+
+test('a paid period that ends within the trial is still shown', async () => {
+  const paidUntil = new Date(Date.now() + 28 * 24 * 60 * 60_000).toISOString();
+
+  await renderSubscription({ account: buildAccount({ station: { paidUntil } }) });
+
+  expect(screen.getByText(/^Paid until/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Trial ended', null],
+  ['Subscription ended', PAST],
+])('an ended period reads "%s"', async (title, paidUntil) => {
+  await renderSubscription({
+    account: buildAccount({ station: { trialEndsAt: PAST, paidUntil } }),
+  });
+
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test('each plan shows its price and the resulting date', async () => {
+  await renderSubscription();
+
+  const [month, year] = await screen.findAllByRole('radio');
+
+  expect(month).toHaveTextContent('Monthly990 ₽until 9 February 2099', { exact: false });
+  expect(year).toHaveTextContent('Yearly−17%9,900 ₽until 9 January 2100', { exact: false });
+});
+
+test('an expert sees whom to ask, and cannot pay', async () => {
+  const { requestLog } = await renderSubscription({
+    account: buildAccount({ user: { role: 'expert' } }),
+  });
+
+  expect(screen.getByText('admin@example.com')).toBeOnTheScreen();
+  expect(requestLog).not.toContain('GET /plans');
+});
+
+test('a failed load can be retried', async () => {
+  const { routes } = await renderSubscription({
+    routes: { 'GET /payments': () => createProblemResponse(500, 'internal') },
+  });
+  await screen.findByText('Could not load');
+  routes['GET /payments'] = () => [];
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Pay via SBP' })).toBeEnabled();
+});
+
+test('paying is disabled while offline', async () => {
+  const { services } = await renderSubscription();
+  const payButton = await screen.findByRole('button', { name: 'Pay via SBP' });
+
+  act(() => services.connectionStore.setState('none'));
+
+  expect(payButton).toBeDisabled();
+});

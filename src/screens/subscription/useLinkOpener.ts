@@ -1,0 +1,20 @@
+import { openURL } from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { showToast } from '../../components/ui';
+import { useTranslation } from '../../i18n';
+
+interface LinkOpener {
+  openInBrowser(url: string): void;
+  /** Lets the system pass an SBP link to a bank's app, which the in-app browser may not do. */
+  openInSystem(url: string): void;
+}
+
+export function useLinkOpener(): LinkOpener {
+  const t = useTranslation();
+  const reportFailure = (): void => showToast(t.subscription.linkFailed, 'danger');
+  return {
+    openInBrowser: (url) => void openBrowserAsync(url).catch(reportFailure),
+    openInSystem: (url) => void openURL(url).catch(reportFailure),
+  };
+}

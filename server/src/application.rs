@@ -19,7 +19,6 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 /// A running server: the HTTP API and its background tasks.
 pub struct Application {
     pub state: AppState,
-    tasks: TaskTracker,
 }
 
 impl Application {
@@ -34,9 +33,10 @@ impl Application {
             http_client: reqwest::Client::builder().build()?,
             events: EventBus::default(),
             shutdown: CancellationToken::new(),
+            tasks: TaskTracker::new(),
             config,
         });
-        let tasks = TaskTracker::new();
+        let tasks = &state.tasks;
         let notification_listener = events::connect_listener(&state.pool).await?;
         tasks.spawn(events::forward_notifications(
             state.clone(),
@@ -45,13 +45,13 @@ impl Application {
         tasks.spawn(scheduler::start_scheduler(state.clone()).await?);
         tasks.spawn(serve_api(state.clone(), listener));
         tasks.close();
-        Ok(Self { state, tasks })
+        Ok(Self { state })
     }
 
     /// Stops accepting work, and waits for requests and deliveries in progress.
     pub async fn shut_down(&self) {
         self.state.shutdown.cancel();
-        if tokio::time::timeout(SHUTDOWN_TIMEOUT, self.tasks.wait())
+        if tokio::time::timeout(SHUTDOWN_TIMEOUT, self.state.tasks.wait())
             .await
             .is_err()
         {

@@ -6,6 +6,7 @@ use sha2::Sha256;
 use url::{Origin, Url};
 
 use crate::billing::BillingConfig;
+use crate::cloud::CloudConfig;
 use crate::photos::PhotoConfig;
 use crate::rate_limit::RateLimitConfig;
 
@@ -33,6 +34,8 @@ pub struct Config {
     pub json_body_timeout_seconds: u64,
     #[command(flatten)]
     pub billing: BillingConfig,
+    #[command(flatten)]
+    pub cloud: CloudConfig,
     #[command(flatten)]
     pub photos: PhotoConfig,
     #[command(flatten)]

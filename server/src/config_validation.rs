@@ -7,6 +7,7 @@ use secrecy::ExposeSecret;
 use url::Url;
 use uuid::Uuid;
 
+use crate::cloud::CloudConfig;
 use crate::config::Config;
 
 const MIN_SECRET_KEY_LENGTH: usize = 32;
@@ -30,9 +31,27 @@ pub fn validate_production_config(config: &Config) -> anyhow::Result<()> {
         !gateway_token.is_empty() && gateway_token.bytes().all(|byte| byte.is_ascii_graphic()),
         "PAYMENT_GATEWAY_TOKEN must be one or more ASCII characters without spaces"
     );
+    validate_cloud_config(&config.cloud)?;
     let photo_directory = &config.photos.photo_directory;
     write_probe_file(photo_directory)
         .with_context(|| format!("PHOTO_DIRECTORY {photo_directory:?} is not writable"))
+}
+
+fn validate_cloud_config(config: &CloudConfig) -> anyhow::Result<()> {
+    for (variable_name, url) in [
+        ("YANDEX_OAUTH_URL", &config.yandex_oauth_url),
+        ("YANDEX_API_URL", &config.yandex_api_url),
+        ("YANDEX_WEB_URL", &config.yandex_web_url),
+        ("GOOGLE_AUTHORIZE_URL", &config.google_authorize_url),
+        ("GOOGLE_OAUTH_URL", &config.google_oauth_url),
+        ("GOOGLE_API_URL", &config.google_api_url),
+    ] {
+        ensure!(
+            is_https_or_loopback(url),
+            "{variable_name} must be an https URL, or an http URL on localhost"
+        );
+    }
+    Ok(())
 }
 
 fn is_https_or_loopback(url: &Url) -> bool {

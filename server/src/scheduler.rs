@@ -3,7 +3,7 @@
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{auth, billing, rate_limit};
+use crate::{auth, billing, cloud, rate_limit};
 
 const EVERY_30_SECONDS: &str = "*/30 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
@@ -14,6 +14,8 @@ pub async fn start_scheduler(state: AppState) -> anyhow::Result<impl Future<Outp
         create_job(&state, EVERY_30_SECONDS, billing::reconcile_due_payments)?,
         create_job(&state, EVERY_HOUR, auth::purge_expired_codes)?,
         create_job(&state, EVERY_HOUR, auth::sessions::purge_idle_sessions)?,
+        create_job(&state, EVERY_HOUR, cloud::expire_cloud_records)?,
+        create_job(&state, EVERY_HOUR, cloud::refresh_yandex_links)?,
         create_job(&state, EVERY_HOUR, rate_limit::purge_expired_counters)?,
     ];
     let mut scheduler = JobScheduler::new().await?;

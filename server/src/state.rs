@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
 
 use crate::config::Config;
 use crate::events::EventBus;
@@ -17,4 +18,6 @@ pub struct Dependencies {
     pub http_client: reqwest::Client,
     pub events: EventBus,
     pub shutdown: CancellationToken,
+    /// Shutdown waits for these.
+    pub tasks: TaskTracker,
 }

@@ -4,7 +4,7 @@ use utoipa_axum::router::OpenApiRouter;
 use super::layers::apply_layers;
 use super::{ErrorCode, Problem};
 use crate::state::AppState;
-use crate::{accounts, auth, billing, events, health, stations};
+use crate::{accounts, auth, billing, cloud, events, health, stations};
 
 pub type ApiRouter = OpenApiRouter<AppState>;
 
@@ -13,6 +13,7 @@ pub(super) fn build_public_routes() -> ApiRouter {
     ApiRouter::new()
         .merge(auth::build_public_routes())
         .merge(billing::build_public_routes())
+        .merge(cloud::build_public_routes())
         .merge(events::build_public_routes())
         .merge(health::build_public_routes())
 }
@@ -23,6 +24,7 @@ pub(super) fn build_authenticated_routes() -> ApiRouter {
         .merge(accounts::build_routes())
         .merge(auth::build_routes())
         .merge(billing::build_routes())
+        .merge(cloud::build_routes())
         .merge(stations::build_routes())
 }
 

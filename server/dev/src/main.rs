@@ -38,6 +38,9 @@ struct Arguments {
     /// Holds the photos and the state of the fakes.
     #[arg(long, default_value = ".data")]
     data_directory: PathBuf,
+    /// Where a drive's consent page returns to. Defaults to the app's preview.
+    #[arg(long)]
+    app_redirect_url: Option<Url>,
     /// Run one component instead of both.
     #[arg(long)]
     only: Option<Component>,
@@ -81,7 +84,8 @@ async fn run_components(arguments: Arguments) -> anyhow::Result<()> {
     };
     if arguments.only != Some(Component::Api) {
         let listener = arguments.bind_listener(fakes_port).await?;
-        Fakes::start(listener, fakes_url.clone()).await?;
+        let state_directory = arguments.data_directory.join("fakes");
+        Fakes::start(listener, fakes_url.clone(), Some(&state_directory)).await?;
     }
     if arguments.only == Some(Component::Fakes) {
         shutdown_signal.await;
@@ -107,6 +111,9 @@ async fn start_api(arguments: &Arguments, fakes_url: &Url) -> anyhow::Result<App
         let preview_origin = format!("http://{host}:{}", arguments.port - 1);
         config.allowed_origins.push(preview_origin.parse()?);
     }
+    let preview_url = arguments.build_public_url(arguments.port - 1)?;
+    let app_redirect_url = arguments.app_redirect_url.clone();
+    config.cloud.app_redirect_url = app_redirect_url.unwrap_or(preview_url.join("cloud-callback")?);
     // A test run signs in hundreds of users from one IP address.
     config.rate_limits.sign_in_code_limit_per_ip = SIGN_IN_CODE_LIMIT;
     config.rate_limits.sign_in_code_limit_per_email = SIGN_IN_CODE_LIMIT;

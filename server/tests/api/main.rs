@@ -1,6 +1,7 @@
 //! Tests over HTTP, each against its own server, PostgreSQL database and fakes.
 
 mod billing;
+mod cloud;
 mod dev_server;
 mod events;
 mod mail;

@@ -35,7 +35,7 @@ impl TestApp {
         let database = TestDatabase::create().await;
         let photo_directory = TempDir::new().unwrap();
         let (fakes_listener, fakes_url) = bind_listener().await;
-        let fakes = Fakes::start(fakes_listener, fakes_url).await.unwrap();
+        let fakes = Fakes::start(fakes_listener, fakes_url, None).await.unwrap();
         let (listener, base_url) = bind_listener().await;
         let mut config =
             build_dev_config(&database.url, &base_url, &fakes.url, photo_directory.path());

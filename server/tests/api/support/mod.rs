@@ -1,5 +1,6 @@
 mod app;
 mod client;
+mod cloud;
 mod database;
 mod event_socket;
 mod sign_in;
@@ -9,6 +10,7 @@ mod wait;
 
 pub use app::{TestApp, bind_listener};
 pub use client::{TestClient, TestResponse};
+pub use cloud::follow_callback;
 pub use database::TestDatabase;
 pub use event_socket::EventSocket;
 pub use sign_in::WRONG_CODE;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card, Column, Row, Text } from '../../components/ui';
 import { useMembership } from '../../contexts/MembershipContext';
 import type { AccessPeriod } from '../../domain/access';
+import { toStationTime } from '../../domain/stationTime';
 import { useAccessPeriod } from '../../hooks/useAccessPeriod';
 import { useTranslation } from '../../i18n';
 import { type Tone, TONE_COLORS } from '../../theme';
@@ -17,13 +18,15 @@ function getTone({ kind, daysLeft }: AccessPeriod): Tone {
 }
 
 export function AccessCard(): ReactElement {
-  const { access } = useTranslation().subscription;
-  const { paidUntil } = useMembership().station;
+  const t = useTranslation();
+  const { access } = t.subscription;
+  const { paidUntil, utcOffsetMinutes } = useMembership().station;
   const period = useAccessPeriod();
   const formatDate = useDateFormatter();
   const tone = getTone(period);
+  const lastDay = t.format.day(toStationTime(period.endsAt, utcOffsetMinutes));
   const { title, message } = {
-    trial: { title: access.trial, message: access.freeUntil(formatDate(period.endsAt)) },
+    trial: { title: access.trial, message: access.freeUntil(lastDay) },
     paid: { title: access.paid, message: null },
     ended: { title: paidUntil ? access.paidEnded : access.trialEnded, message: access.readOnly },
   }[period.kind];

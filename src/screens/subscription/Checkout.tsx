@@ -1,14 +1,13 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Notice } from '../../components/ui';
-import { useDevice, useServices } from '../../contexts/AppContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../i18n';
+import { PaymentConfirmation } from './PaymentConfirmation';
 import { findResumablePayment, type Payment, type PlanOffer } from './payments';
 import { PendingPayment } from './PendingPayment';
 import { PlanForm } from './PlanForm';
 
-const OUTCOME_TONES = { paid: 'success', failed: 'danger', expired: 'warning' } as const;
+const OUTCOME_TONES = { failed: 'danger', expired: 'warning' } as const;
 
 interface CheckoutProps {
   offers: PlanOffer[];
@@ -19,27 +18,14 @@ interface CheckoutProps {
 /** Leads from the choice of a plan, through the pending payment, to its outcome. */
 export function Checkout({ offers, payments, hasPollFailed }: CheckoutProps): ReactElement {
   const { outcomes } = useTranslation().subscription;
-  const device = useDevice();
-  const { session } = useServices();
   const [paymentId, setPaymentId] = useState(() => findResumablePayment(payments)?.id);
   const payment = payments.find(({ id }) => id === paymentId);
+  const showPlans = (): void => setPaymentId(undefined);
 
-  const isPaid = payment?.status === 'paid';
-  useAnnouncement(isPaid ? outcomes.paid.title : null);
-  useEffect(() => {
-    if (!isPaid) return;
-    device.playHaptic('success');
-    // If this fails, the next synchronization brings the new `paidUntil`.
-    session.refreshAccount().catch(() => {});
-  }, [isPaid, device, session]);
-
+  if (payment?.status === 'paid') return <PaymentConfirmation onClose={showPlans} />;
   if (payment?.status === 'pending') {
     return (
-      <PendingPayment
-        payment={payment}
-        hasPollFailed={hasPollFailed}
-        onChangePlan={() => setPaymentId(undefined)}
-      />
+      <PendingPayment payment={payment} hasPollFailed={hasPollFailed} onChangePlan={showPlans} />
     );
   }
   return (

@@ -38,17 +38,15 @@ export function PlanOption({
           color={isSelected ? 'accent' : 'textSecondary'}
         />
         <Column isFlexible>
-          <Row gap="sm" justify="space-between" canWrap>
-            <Row gap="sm">
-              <Text variant="bodyStrong">{plans.names[offer.plan]}</Text>
-              {discountPercent > 0 && <Badge tone="success" label={`−${discountPercent}%`} />}
-            </Row>
-            <Text variant="title">{t.format.price(offer.amountKopecks)}</Text>
+          <Row gap="sm">
+            <Text variant="bodyStrong">{plans.names[offer.plan]}</Text>
+            {discountPercent > 0 && <Badge tone="success" label={`−${discountPercent}%`} />}
           </Row>
           <Text variant="detail" color="textSecondary">
             {plans.until(formatDate(offer.paidUntil))}
           </Text>
         </Column>
+        <Text variant="title">{t.format.price(offer.amountKopecks)}</Text>
       </Card>
     </Touchable>
   );

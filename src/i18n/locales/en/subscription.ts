@@ -35,7 +35,7 @@ export const subscription = {
     pollFailedHint: 'We keep trying. If you have paid, do not pay again: the payment will count.',
   },
   outcomes: {
-    paid: { title: 'Paid', message: 'The subscription is extended. Thank you!' },
+    paid: { title: 'Paid', message: 'The subscription is extended. Thank you!', close: 'Done' },
     failed: {
       title: 'Payment failed',
       message: 'The bank declined it, and nothing was charged. Try again.',

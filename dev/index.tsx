@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
+import { TilePinMap } from '../src/components/map/TilePinMap';
 import { createDevice } from '../src/device/createDevice';
 import type { Device } from '../src/device/types';
 import { Services } from '../src/services/Services';
@@ -28,5 +29,5 @@ if (Platform.OS === 'web') {
     exposeControls(device, startApp(device)),
   );
 } else {
-  startApp(createDevice(getApiUrl(Constants.expoConfig!.hostUri!)));
+  startApp(createDevice(getApiUrl(Constants.expoConfig!.hostUri!), TilePinMap));
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 
+import { TilePinMap } from '../../src/components/map/TilePinMap';
 import type {
   Connection,
   Device,
@@ -33,6 +34,7 @@ export async function createBrowserDevice(apiUrl: string): Promise<Device> {
         return fix && { ...fix, timestamp: Date.now() };
       },
     },
+    PinMap: TilePinMap,
     playHaptic: () => {},
     openSystemSettings() {
       setConditions({ cameraPermission: 'granted', locationPermission: 'granted' });

@@ -20,7 +20,8 @@ const HAPTIC_PLAYERS = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
-export function createDevice(apiUrl: string): Device {
+/** `PinMap` is a parameter, because the dev entry cannot bundle react-native-maps for a browser. */
+export function createDevice(apiUrl: string, PinMap: Device['PinMap']): Device {
   return {
     apiUrl,
     keyValueStore: AsyncStorage,
@@ -39,6 +40,7 @@ export function createDevice(apiUrl: string): Device {
       Camera.requestCameraPermissionsAsync,
     ),
     location: locationProvider,
+    PinMap,
     playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
     openSystemSettings: () => void Linking.openSettings(),
     shareFile,

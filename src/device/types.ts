@@ -19,6 +19,7 @@ export interface Device extends HeadlessDevice {
   Camera: ComponentType<CameraProps>;
   cameraPermission: Permission;
   location: LocationProvider;
+  PinMap: ComponentType<PinMapProps>;
   playHaptic(kind: 'shutter' | 'success' | 'warning'): void;
   openSystemSettings(): void;
   shareFile(fileName: string, bytes: Uint8Array): Promise<void>;
@@ -111,6 +112,7 @@ export interface CameraProps {
   onError(): void;
 }
 
+/** The map fills its parent. */
 export interface PinMapProps {
   point: GeoPoint | null;
   onPointChange(point: GeoPoint): void;

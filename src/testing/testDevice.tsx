@@ -2,7 +2,13 @@ import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import { createMemoryDevice } from '../../dev/memory/memoryDevice';
-import type { CameraProps, CapturedImage, Device, PermissionStatus } from '../device/types';
+import type {
+  CameraProps,
+  CapturedImage,
+  Device,
+  PermissionStatus,
+  PinMapProps,
+} from '../device/types';
 import type { LocationFix } from '../domain/distance';
 
 /** The markers of a JPEG, with no picture between them: SOI, an empty DQT, SOS and EOI. */
@@ -15,6 +21,11 @@ function TestCamera({ ref, onReady }: CameraProps) {
   const reportReady = useEffectEvent(onReady);
   useEffect(() => reportReady(), []);
   return <View testID="camera" />;
+}
+
+/** A test places the pin with `fireEvent(map, 'pointChange', point)`. */
+function TestPinMap(props: PinMapProps) {
+  return <View testID="pin-map" {...props} />;
 }
 
 function createGrantedPermission() {
@@ -32,6 +43,7 @@ export function createTestDevice() {
       permission: createGrantedPermission(),
       getFix: jest.fn(async (): Promise<LocationFix | null> => null),
     },
+    PinMap: TestPinMap,
     playHaptic: jest.fn(),
     openSystemSettings: jest.fn(),
     shareFile: jest.fn(async (_fileName: string, _bytes: Uint8Array) => {}),

@@ -2,10 +2,12 @@ import { common } from './common';
 import { errors } from './errors';
 import { format } from './format';
 import { subscription } from './subscription';
+import { map } from './map';
 
 export const ru = {
   common,
   errors,
   format,
   subscription,
+  map,
 };

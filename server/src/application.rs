@@ -11,7 +11,7 @@ use crate::config::Config;
 use crate::events::{self, EventBus};
 use crate::mail::Mailer;
 use crate::state::{AppState, Dependencies};
-use crate::{database, http, scheduler};
+use crate::{database, delivery, http, scheduler};
 
 /// Uploads resume and delivery leases expire, so work that outlasts this is safe to abandon.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
@@ -43,6 +43,7 @@ impl Application {
             notification_listener,
         ));
         tasks.spawn(scheduler::start_scheduler(state.clone()).await?);
+        tasks.spawn(delivery::run_worker(state.clone()));
         tasks.spawn(serve_api(state.clone(), listener));
         tasks.close();
         Ok(Self { state })

@@ -3,7 +3,7 @@
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{auth, billing, cloud, rate_limit};
+use crate::{auth, billing, cloud, inspections, photos, rate_limit};
 
 const EVERY_30_SECONDS: &str = "*/30 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
@@ -16,6 +16,8 @@ pub async fn start_scheduler(state: AppState) -> anyhow::Result<impl Future<Outp
         create_job(&state, EVERY_HOUR, auth::sessions::purge_idle_sessions)?,
         create_job(&state, EVERY_HOUR, cloud::expire_cloud_records)?,
         create_job(&state, EVERY_HOUR, cloud::refresh_yandex_links)?,
+        create_job(&state, EVERY_HOUR, inspections::purge_stale_drafts)?,
+        create_job(&state, EVERY_HOUR, photos::delete_orphaned_files)?,
         create_job(&state, EVERY_HOUR, rate_limit::purge_expired_counters)?,
     ];
     let mut scheduler = JobScheduler::new().await?;

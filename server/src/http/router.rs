@@ -4,7 +4,7 @@ use utoipa_axum::router::OpenApiRouter;
 use super::layers::apply_layers;
 use super::{ErrorCode, Problem};
 use crate::state::AppState;
-use crate::{accounts, auth, billing, cloud, events, health, stations};
+use crate::{accounts, auth, billing, cloud, events, health, inspections, photos, stations};
 
 pub type ApiRouter = OpenApiRouter<AppState>;
 
@@ -25,6 +25,8 @@ pub(super) fn build_authenticated_routes() -> ApiRouter {
         .merge(auth::build_routes())
         .merge(billing::build_routes())
         .merge(cloud::build_routes())
+        .merge(inspections::build_routes())
+        .merge(photos::build_routes())
         .merge(stations::build_routes())
 }
 

@@ -1,6 +1,21 @@
 //! Photo bytes: resumable upload, storage, download and thumbnails.
 
+mod cleanup;
+mod download;
+mod files;
+mod record;
+mod thumbnail;
+mod upload;
+mod verification;
+
 use std::path::PathBuf;
+
+pub use cleanup::{delete_archived_originals, delete_orphaned_files, delete_station_files};
+pub use files::PhotoFiles;
+pub use record::{PhotoState, count_undelivered_photos};
+use utoipa_axum::routes;
+
+use crate::http::ApiRouter;
 
 #[derive(Clone, clap::Args)]
 pub struct PhotoConfig {
@@ -17,4 +32,10 @@ pub struct PhotoConfig {
     /// An upload that sends no byte for this long is ended.
     #[arg(long, env = "UPLOAD_IDLE_TIMEOUT_SECONDS", default_value_t = 60)]
     pub upload_idle_timeout_seconds: u64,
+}
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+        .routes(routes!(upload::upload_photo, download::get_photo))
+        .routes(routes!(download::get_thumbnail))
 }

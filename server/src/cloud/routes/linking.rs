@@ -14,6 +14,7 @@ use crate::cloud::oauth::Tokens;
 use crate::cloud::provider::DriveAccount;
 use crate::cloud::revocation::revoke_tokens;
 use crate::cloud::transport::Transport;
+use crate::delivery::requeue_station_deliveries;
 use crate::events::{Event, publish_event};
 use crate::http::{ApiResult, ErrorCode, Json, Problem};
 use crate::state::AppState;
@@ -126,6 +127,7 @@ async fn store_link(state: &AppState, station_id: Uuid, link: &NewLink) -> ApiRe
     )
     .execute(&mut *transaction)
     .await?;
+    requeue_station_deliveries(&mut transaction, station_id).await?;
     publish_event(&mut *transaction, station_id, Event::AccountChanged).await?;
     Ok(transaction.commit().await?)
 }

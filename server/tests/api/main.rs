@@ -2,10 +2,13 @@
 
 mod billing;
 mod cloud;
+mod delivery;
 mod dev_server;
 mod events;
+mod inspections;
 mod mail;
 mod openapi;
+mod photos;
 mod production;
 mod rate_limits;
 mod sessions;

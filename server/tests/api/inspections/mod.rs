@@ -1,0 +1,4 @@
+mod drafts;
+mod log;
+mod upsert;
+mod validation;

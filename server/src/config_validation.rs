@@ -22,10 +22,18 @@ pub fn validate_production_config(config: &Config) -> anyhow::Result<()> {
         config.public_url.scheme() == "https" && config.public_url.path() == "/",
         "PUBLIC_URL must be an https URL without a path, such as https://api.example.com"
     );
-    ensure!(
-        is_https_or_loopback(&config.billing.payment_gateway_url),
-        "PAYMENT_GATEWAY_URL must be an https URL, or an http URL on localhost"
-    );
+    for (name, url) in [
+        ("GOOGLE_API_URL", &config.cloud.google_api_url),
+        ("GOOGLE_OAUTH_URL", &config.cloud.google_oauth_url),
+        ("PAYMENT_GATEWAY_URL", &config.billing.payment_gateway_url),
+        ("YANDEX_API_URL", &config.cloud.yandex_api_url),
+        ("YANDEX_OAUTH_URL", &config.cloud.yandex_oauth_url),
+    ] {
+        ensure!(
+            is_https_or_loopback(url),
+            "{name} must be an https URL, or an http URL on localhost"
+        );
+    }
     let gateway_token = config.billing.payment_gateway_token.expose_secret();
     ensure!(
         !gateway_token.is_empty() && gateway_token.bytes().all(|byte| byte.is_ascii_graphic()),

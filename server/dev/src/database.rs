@@ -21,6 +21,21 @@ pub async fn prepare_database(database_url: &str, should_reset: bool) -> anyhow:
         .context("cannot create the database at DATABASE_URL")
 }
 
+/// Fails if a station has a member outside example.com, the domain of the test logins.
+pub async fn verify_no_real_stations(database_url: &str) -> anyhow::Result<()> {
+    let mut connection = PgConnection::connect(database_url).await?;
+    let station_count: i64 = sqlx::query_scalar(
+        "SELECT count(DISTINCT station_id) FROM users WHERE email NOT LIKE '%@example.com'",
+    )
+    .fetch_one(&mut connection)
+    .await?;
+    ensure!(
+        station_count == 0,
+        "the database holds {station_count} station(s) with members outside example.com"
+    );
+    Ok(connection.close().await?)
+}
+
 async fn create_own_database(database_url: &str) -> sqlx::Result<()> {
     Postgres::create_database(database_url).await?;
     let mut connection = PgConnection::connect(database_url).await?;

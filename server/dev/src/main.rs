@@ -6,7 +6,7 @@ use std::sync::Arc;
 use anyhow::Context;
 use clap::{Parser, ValueEnum};
 use rakurs_dev::config::build_dev_config;
-use rakurs_dev::database::prepare_database;
+use rakurs_dev::database::{prepare_database, verify_no_real_stations};
 use rakurs_dev::fakes::Fakes;
 use rakurs_dev::fakes::mailbox::MailboxClient;
 use rakurs_server::application::Application;
@@ -26,7 +26,7 @@ struct Arguments {
     #[arg(long, default_value = "127.0.0.1")]
     host: IpAddr,
     /// The host in the URLs that a browser or phone opens.
-    #[arg(long, default_value = "127.0.0.1")]
+    #[arg(long, env, default_value = "127.0.0.1")]
     public_host: String,
     /// The database, which is created if missing.
     #[arg(long, env, hide_env_values = true)]
@@ -35,11 +35,14 @@ struct Arguments {
     /// Drop the database first. Fails for a database that this program did not create.
     #[arg(long)]
     reset_database: bool,
+    /// Serve nothing, and fail if the database holds a station that is not a test login's.
+    #[arg(long)]
+    verify_no_real_stations: bool,
     /// Holds the photos and the state of the fakes.
-    #[arg(long, default_value = ".data")]
+    #[arg(long, env, default_value = ".data")]
     data_directory: PathBuf,
     /// Where a drive's consent page returns to. Defaults to the app's preview.
-    #[arg(long)]
+    #[arg(long, env)]
     app_redirect_url: Option<Url>,
     /// Run one component instead of both.
     #[arg(long)]
@@ -72,6 +75,9 @@ impl Arguments {
 async fn main() -> ExitCode {
     let arguments = Arguments::parse();
     init_logging("warn");
+    if arguments.verify_no_real_stations {
+        return report_result(verify_no_real_stations(&arguments.database_url).await);
+    }
     report_result(run_components(arguments).await)
 }
 

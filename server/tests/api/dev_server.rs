@@ -1,6 +1,7 @@
-use rakurs_dev::database::prepare_database;
+use rakurs_dev::database::{prepare_database, verify_no_real_stations};
 use rakurs_dev::fakes::mailbox::MailboxClient;
 use rakurs_server::mail::{Mail, Mailer};
+use secrecy::ExposeSecret;
 use sqlx::migrate::MigrateDatabase;
 use sqlx::{Connection, PgConnection, Postgres};
 
@@ -50,6 +51,19 @@ async fn a_reset_refuses_any_other_database() {
 
     assert!(error.to_string().contains("did not create"), "{error}");
     assert!(create_table(&database).await.is_err());
+}
+
+#[tokio::test]
+async fn only_a_member_outside_example_com_makes_a_station_real() {
+    let app = TestApp::start().await;
+    let database_url = app.state.config.database_url.expose_secret();
+    app.create_administrator().await;
+    assert!(verify_no_real_stations(database_url).await.is_ok());
+
+    app.execute_sql("UPDATE users SET email = 'admin@station.example'")
+        .await;
+
+    assert!(verify_no_real_stations(database_url).await.is_err());
 }
 
 #[tokio::test]

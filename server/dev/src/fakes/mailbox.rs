@@ -34,6 +34,7 @@ struct RecipientQuery {
 #[derive(Template)]
 #[template(path = "mailbox.html")]
 struct MailboxPage {
+    product_name: &'static str,
     sent_mail: Vec<Mail>,
 }
 
@@ -52,7 +53,11 @@ async fn receive_mail(mailbox: Mailbox, Json(mail): Json<SerializedMail>) -> Api
 
 async fn show_mailbox(mailbox: Mailbox) -> ApiResult<Html<String>> {
     let sent_mail = mailbox.list_sent_mail();
-    let page = MailboxPage { sent_mail }.render();
+    let page = MailboxPage {
+        product_name: "mailbox",
+        sent_mail,
+    }
+    .render();
     Ok(Html(page.map_err(anyhow::Error::from)?))
 }
 

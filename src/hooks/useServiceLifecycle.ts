@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../contexts/AppContext';
+import { useDevice, useServices } from '../contexts/AppContext';
+import { watchForChanges } from '../services/sync/watchForChanges';
 import { useForegroundEffect } from './useForegroundEffect';
 
 /** Runs the services while the UI is mounted. Returns whether the stored state has loaded. */
 export function useServiceLifecycle(): boolean {
   const services = useServices();
+  const device = useDevice();
   const [isLoaded, setIsLoaded] = useState(false);
   const [loadError, setLoadError] = useState<unknown>(null);
 
@@ -13,11 +15,10 @@ export function useServiceLifecycle(): boolean {
     services.loadStoredState().then(() => setIsLoaded(true), setLoadError);
   }, [services]);
 
-  useEffect(() => {
-    if (!isLoaded) return;
-    void services.synchronize();
-    return services.startWatching();
-  }, [services, isLoaded]);
+  useEffect(
+    () => (isLoaded ? watchForChanges(services, device) : undefined),
+    [services, device, isLoaded],
+  );
 
   useForegroundEffect(() => void services.synchronize());
 

@@ -1,0 +1,44 @@
+import { strFromU8, strToU8 } from 'fflate';
+import piexif from 'piexifjs';
+
+import type { Inspection } from '../../domain/inspection';
+import { formatUtcOffset, toStationTime } from '../../domain/stationTime';
+
+export type ExifFields = Pick<Inspection, 'lat' | 'lon' | 'utcOffsetMinutes'> & { takenAt: string };
+
+/** piexifjs predates this tag of EXIF 2.31. */
+const OFFSET_TIME_ORIGINAL = 36881;
+Object.assign(piexif.TAGS.Exif, {
+  [OFFSET_TIME_ORIGINAL]: { name: 'OffsetTimeOriginal', type: 'Ascii' },
+});
+
+const UPRIGHT_ORIENTATION = 1;
+/** piexifjs works on strings with one character per byte. */
+const IS_LATIN1 = true;
+
+/** Returns `jpeg` with its EXIF replaced by the station's time and registered point. */
+export function insertExif(
+  jpeg: Uint8Array,
+  { takenAt, utcOffsetMinutes, lat, lon }: ExifFields,
+): Uint8Array {
+  const exif = piexif.dump({
+    '0th': { [piexif.ImageIFD.Orientation]: UPRIGHT_ORIENTATION },
+    Exif: {
+      [piexif.ExifIFD.ExifVersion]: '0231',
+      [piexif.ExifIFD.DateTimeOriginal]: toStationTime(takenAt, utcOffsetMinutes).format(
+        'YYYY:MM:DD HH:mm:ss',
+      ),
+      [OFFSET_TIME_ORIGINAL]: formatUtcOffset(utcOffsetMinutes),
+    },
+    GPS: {
+      [piexif.GPSIFD.GPSVersionID]: [2, 3, 0, 0],
+      [piexif.GPSIFD.GPSLatitudeRef]: lat < 0 ? 'S' : 'N',
+      [piexif.GPSIFD.GPSLatitude]: piexif.GPSHelper.degToDmsRational(lat),
+      [piexif.GPSIFD.GPSLongitudeRef]: lon < 0 ? 'W' : 'E',
+      [piexif.GPSIFD.GPSLongitude]: piexif.GPSHelper.degToDmsRational(lon),
+      // The first eight bytes name the text's encoding.
+      [piexif.GPSIFD.GPSProcessingMethod]: 'ASCII\0\0\0MANUAL',
+    },
+  });
+  return strToU8(piexif.insert(exif, strFromU8(jpeg, IS_LATIN1)), IS_LATIN1);
+}

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
@@ -24,10 +25,13 @@ function startApp(device: Device): Services {
   return dependencies.services;
 }
 
-if (Platform.OS === 'web') {
+/** In the preview, a drive's consent page opens in a popup, which only hands its result back. */
+const isConsentPopup = maybeCompleteAuthSession().type === 'success';
+
+if (Platform.OS !== 'web') {
+  startApp(createDevice(getApiUrl(Constants.expoConfig!.hostUri!), TilePinMap));
+} else if (!isConsentPopup) {
   void createBrowserDevice(getApiUrl(location.host)).then((device) =>
     exposeControls(device, startApp(device)),
   );
-} else {
-  startApp(createDevice(getApiUrl(Constants.expoConfig!.hostUri!), TilePinMap));
 }

@@ -1,3 +1,4 @@
+import { cloud } from './cloud';
 import { common } from './common';
 import { errors } from './errors';
 import { format } from './format';
@@ -5,6 +6,7 @@ import { subscription } from './subscription';
 import { map } from './map';
 
 export const en = {
+  cloud,
   common,
   errors,
   format,

@@ -1,0 +1,1 @@
+export { CloudCallbackScreen as default } from '../../src/screens/cloud/CloudCallbackScreen';

@@ -1,0 +1,1 @@
+export { CloudLinkScreen as default } from '../../src/screens/cloud/CloudLinkScreen';

@@ -1,0 +1,67 @@
+import { linkFakeDrive } from '../dev/fakeDrive';
+import { expect, getVisibleText, openApp, tapButton, test } from './support/app';
+import { answerConsent, openConsentPage } from './support/consent';
+import { SERVER_URLS } from './support/environment';
+import { createAdministrator } from './support/server';
+
+const path = '/cloud-link';
+
+for (const [providerName, accountLabel] of [
+  ['Yandex Disk', 'station'],
+  ['Google Drive', 'station@example.com'],
+] as const) {
+  test(`links ${providerName} through its consent page`, async ({ page }) => {
+    await openApp(page, { login: await createAdministrator(), path });
+
+    await answerConsent(await openConsentPage(page, `Link ${providerName}`), 'Allow');
+
+    await expect(getVisibleText(page, accountLabel)).toBeVisible();
+    await expect(getVisibleText(page, '10 GB free of 10 GB')).toBeVisible();
+  });
+}
+
+test('denied consent leaves the station without a link', async ({ page }) => {
+  const login = await createAdministrator();
+  await openApp(page, { login, path });
+
+  await answerConsent(await openConsentPage(page, 'Link Yandex Disk'), 'Deny');
+
+  await expect(getVisibleText(page, 'Access not allowed')).toBeVisible();
+  expect((await login.client.GET('/cloud')).data!.link).toBeNull();
+});
+
+test('relinks a drive whose access was revoked', async ({ page }) => {
+  const login = await createAdministrator();
+  const accountName = login.account.user.email;
+  const drive = await linkFakeDrive(SERVER_URLS, login, 'yandex', accountName);
+  await drive.sendControlRequest('POST', '/revoke-tokens');
+  await openApp(page, { login, path });
+
+  await answerConsent(await openConsentPage(page, 'Relink Yandex Disk'), 'Allow', accountName);
+
+  await expect(getVisibleText(page, 'Linked')).toBeVisible();
+});
+
+test('changes to the other provider', async ({ page }) => {
+  const login = await createAdministrator();
+  await linkFakeDrive(SERVER_URLS, login, 'yandex');
+  await openApp(page, { login, path });
+
+  await tapButton(page, 'Change drive');
+  await answerConsent(await openConsentPage(page, 'Link Google Drive'), 'Allow');
+
+  await expect(getVisibleText(page, 'Open in Google Drive')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a changed root directory appears in the real path', async ({ page }) => {
+  const login = await createAdministrator();
+  await linkFakeDrive(SERVER_URLS, login, 'yandex');
+  await openApp(page, { login, path });
+
+  await tapButton(page, /Root folder/);
+  await page.getByLabel('Folder name').fill(' Техосмотр 2027 ');
+  await tapButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'Приложения / Rakurs / Техосмотр 2027')).toBeVisible();
+});

@@ -3,12 +3,12 @@ import { expect, type Page } from '@playwright/test';
 
 /** The last variant is the one that the steps of a test run in. */
 const VARIANTS = [
-  { name: 'ru-dark', language: 'ru', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
-  { name: 'ru-small', language: 'ru', colorScheme: 'light', viewport: { width: 360, height: 640 } },
+  { name: 'ru-dark', language: 'ru', theme: 'dark', viewport: { width: 390, height: 844 } },
+  { name: 'ru-small', language: 'ru', theme: 'light', viewport: { width: 360, height: 640 } },
   {
     name: 'en-light',
     language: 'system',
-    colorScheme: 'light',
+    theme: 'system',
     viewport: { width: 390, height: 844 },
   },
 ] as const;
@@ -21,12 +21,11 @@ const LAYOUT_DELAY_MS = 250;
  */
 export async function captureState(page: Page, screen: string, state: string) {
   const directory = process.env.SCREENSHOT_DIRECTORY;
-  for (const { name, language, colorScheme, viewport } of directory ? VARIANTS : []) {
+  for (const { name, language, theme, viewport } of directory ? VARIANTS : []) {
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
     await page.evaluate(
-      (value) => window.rakurs.services.preferencesStore.setState({ language: value }),
-      language,
+      (preferences) => window.rakurs.services.preferencesStore.setState(preferences),
+      { language, theme },
     );
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `${directory}/${screen}-${state}.${name}.png` });

@@ -1,4 +1,4 @@
-import { linkFakeDrive } from '../dev/fakeDrive';
+import { FakeDriveAccount } from '../dev/fakeDrive';
 import { expect, getVisibleText, openApp, tapButton, test } from './support/app';
 import { answerConsent, openConsentPage } from './support/consent';
 import { SERVER_URLS } from './support/environment';
@@ -32,19 +32,18 @@ test('denied consent leaves the station without a link', async ({ page }) => {
 
 test('relinks a drive whose access was revoked', async ({ page }) => {
   const login = await createAdministrator();
-  const accountName = login.account.user.email;
-  const drive = await linkFakeDrive(SERVER_URLS, login, 'yandex', accountName);
-  await drive.sendControlRequest('POST', '/revoke-tokens');
+  const drive = await new FakeDriveAccount(SERVER_URLS, 'yandex').linkStation(login);
+  await drive.revokeTokens();
   await openApp(page, { login, path });
 
-  await answerConsent(await openConsentPage(page, 'Relink Yandex Disk'), 'Allow', accountName);
+  await answerConsent(await openConsentPage(page, 'Relink Yandex Disk'), 'Allow', drive.name);
 
   await expect(getVisibleText(page, 'Linked')).toBeVisible();
 });
 
 test('changes to the other provider', async ({ page }) => {
   const login = await createAdministrator();
-  await linkFakeDrive(SERVER_URLS, login, 'yandex');
+  await new FakeDriveAccount(SERVER_URLS, 'yandex').linkStation(login);
   await openApp(page, { login, path });
 
   await tapButton(page, 'Change drive');
@@ -56,7 +55,7 @@ test('changes to the other provider', async ({ page }) => {
 
 test('a changed root directory appears in the real path', async ({ page }) => {
   const login = await createAdministrator();
-  await linkFakeDrive(SERVER_URLS, login, 'yandex');
+  await new FakeDriveAccount(SERVER_URLS, 'yandex').linkStation(login);
   await openApp(page, { login, path });
 
   await tapButton(page, /Root folder/);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { linkFakeDrive } from '../../dev/fakeDrive';
+import { FakeDriveAccount } from '../../dev/fakeDrive';
 import { expect, getVisibleText, openApp, setConditions, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
 import { answerConsent, openConsentPage } from '../support/consent';
@@ -37,7 +37,7 @@ test('cloud: attempts to link', async ({ page }) => {
 
 test('cloud: a linked drive', async ({ page }) => {
   const login = await createAdministrator();
-  const drive = await linkFakeDrive(SERVER_URLS, login, 'yandex');
+  const drive = await new FakeDriveAccount(SERVER_URLS, 'yandex').linkStation(login);
   await openApp(page, { login, path });
   await captureWithText(page, 'linked', 'Linked');
 
@@ -52,18 +52,22 @@ test('cloud: a linked drive', async ({ page }) => {
   await tapButton(page, 'Save');
   await captureWithText(page, 'root-directory-invalid', /no slash or colon/);
 
-  await drive.sendControlRequest('POST', '/faults', { kind: 'serverError' });
+  await drive.injectFault({ kind: 'serverError' });
   await page.reload();
   await captureWithText(page, 'drive-down', /drive is not answering/);
 
-  await drive.sendControlRequest('POST', '/revoke-tokens');
+  await drive.revokeTokens();
   await page.reload();
   await captureWithText(page, 'relink', 'Relink cloud');
 });
 
 test('cloud: a full drive', async ({ page }) => {
   const login = await createAdministrator();
-  await linkFakeDrive(SERVER_URLS, login, 'google', 'inspection.station.north.office@example.com');
+  await new FakeDriveAccount(
+    SERVER_URLS,
+    'google',
+    'inspection.station.north.office@example.com',
+  ).linkStation(login);
   const { data } = await login.client.GET('/cloud');
   // Filling the fake would take 15 GB of memory.
   const space = { usedBytes: 15 * 1024 ** 3, totalBytes: 15 * 1024 ** 3 };

@@ -88,6 +88,11 @@ export class FakeDriveAccount {
     await this.sendRequest('POST', '/faults', fault);
   }
 
+  /** Each `count` is the number of requests that the fault has yet to affect. */
+  async listFaults(): Promise<DriveFault[]> {
+    return (await this.sendRequest('GET', '/faults')).json();
+  }
+
   async clearFaults(): Promise<void> {
     await this.sendRequest('DELETE', '/faults');
   }

@@ -41,7 +41,9 @@ pub fn build_routes() -> Router<Arc<FakeDrive>> {
         .route("/file", get(read_file).delete(remove_path))
         .route(
             "/faults",
-            post(inject_fault).delete(create_handler(FakeAccount::clear_faults)),
+            get(list_faults)
+                .post(inject_fault)
+                .delete(create_handler(FakeAccount::clear_faults)),
         )
         .route("/pause", post(create_handler(FakeAccount::pause_requests)))
         .route(
@@ -66,6 +68,10 @@ pub fn build_routes() -> Router<Arc<FakeDrive>> {
 
 async fn list_files(Account(account): Account) -> impl IntoResponse {
     Json(account.list_files())
+}
+
+async fn list_faults(Account(account): Account) -> impl IntoResponse {
+    Json(account.lock_state().faults.clone())
 }
 
 async fn get_counts(Account(account): Account) -> impl IntoResponse {

@@ -13,6 +13,7 @@
 //! | `GET /file?path=` | The file's bytes |
 //! | `DELETE /file?path=&permanently=` | Trashes or deletes a file or directory |
 //! | `POST /faults` | Adds a [`Fault`]: `{kind, count?, pathContains?, operation?, delayMs?}` |
+//! | `GET /faults` | The faults, each with the `count` of requests that it has yet to affect |
 //! | `DELETE /faults` | Removes all faults; requests stalled without `delayMs` get 503 |
 //! | `POST /pause`, `POST /resume` | Holds requests, then applies them, even if the client has left |
 //! | `POST /expire-tokens` | Access tokens get 401, and a refresh succeeds |

@@ -3,7 +3,7 @@
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{auth, billing, cloud, inspections, photos, rate_limit};
+use crate::{accounts, auth, billing, cloud, inspections, photos, rate_limit};
 
 const EVERY_30_SECONDS: &str = "*/30 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
@@ -12,6 +12,7 @@ const EVERY_HOUR: &str = "0 0 * * * *";
 pub async fn start_scheduler(state: AppState) -> anyhow::Result<impl Future<Output = ()>> {
     let jobs = [
         create_job(&state, EVERY_30_SECONDS, billing::reconcile_due_payments)?,
+        create_job(&state, EVERY_HOUR, accounts::purge_deleted_stations)?,
         create_job(&state, EVERY_HOUR, auth::purge_expired_codes)?,
         create_job(&state, EVERY_HOUR, auth::sessions::purge_idle_sessions)?,
         create_job(&state, EVERY_HOUR, cloud::expire_cloud_records)?,

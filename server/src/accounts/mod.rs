@@ -1,12 +1,20 @@
-//! The signed-in user's account.
+//! The signed-in user's account, and its deletion.
 
 mod account;
+mod deletion;
+mod purge;
 
 pub use account::{Account, load_account};
+pub use purge::purge_deleted_stations;
 use utoipa_axum::routes;
 
 use crate::http::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
-    ApiRouter::new().routes(routes!(account::get_account))
+    ApiRouter::new()
+        .routes(routes!(account::get_account))
+        .routes(routes!(
+            deletion::preview_station_deletion,
+            deletion::delete_account
+        ))
 }

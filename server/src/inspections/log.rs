@@ -63,6 +63,11 @@ pub(super) async fn list_inspections(
 ) -> ApiResult<Json<InspectionPage>> {
     let limit = query.limit.unwrap_or(DEFAULT_PAGE_SIZE);
     validate_range("limit", limit, 1..=MAX_PAGE_SIZE)?;
+    validate_range(
+        "changedSince",
+        query.changed_since.unwrap_or(0),
+        0..=i64::MAX,
+    )?;
     validate_text(
         "search",
         query.search.as_deref().unwrap_or_default(),

@@ -1,0 +1,28 @@
+use uuid::Uuid;
+
+use crate::state::AppState;
+use crate::{cloud, photos};
+
+/// Removes the drive tokens, files and rows of every deleted station.
+pub async fn purge_deleted_stations(state: AppState) -> anyhow::Result<()> {
+    let station_ids =
+        sqlx::query_scalar!("SELECT station_id FROM stations WHERE deleted_at IS NOT NULL")
+            .fetch_all(&state.pool)
+            .await?;
+    for station_id in station_ids {
+        if let Err(error) = purge_station(&state, station_id).await {
+            tracing::error!(%station_id, "cannot purge a deleted station: {error:#}");
+        }
+    }
+    Ok(())
+}
+
+/// The row is deleted last, so that the next run repeats a purge that failed or was interrupted.
+async fn purge_station(state: &AppState, station_id: Uuid) -> anyhow::Result<()> {
+    cloud::revoke_link(state, station_id).await?;
+    photos::delete_station_files(state, station_id).await?;
+    sqlx::query!("DELETE FROM stations WHERE station_id = $1", station_id)
+        .execute(&state.pool)
+        .await?;
+    Ok(())
+}

@@ -1,5 +1,6 @@
 //! Tests over HTTP, each against its own server, PostgreSQL database and fakes.
 
+mod account_deletion;
 mod billing;
 mod cloud;
 mod delivery;
@@ -8,6 +9,7 @@ mod events;
 mod inspections;
 mod mail;
 mod openapi;
+mod operations;
 mod photos;
 mod production;
 mod rate_limits;

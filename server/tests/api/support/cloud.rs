@@ -9,7 +9,7 @@ use url::Url;
 use super::{TestApp, TestClient};
 
 /// Keeps no connection, because each test has its own runtime.
-static BROWSER: LazyLock<reqwest::Client> = LazyLock::new(|| {
+pub static BROWSER: LazyLock<reqwest::Client> = LazyLock::new(|| {
     let builder = reqwest::Client::builder().redirect(Policy::none());
     builder.pool_max_idle_per_host(0).build().unwrap()
 });

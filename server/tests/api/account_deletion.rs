@@ -1,0 +1,187 @@
+use std::path::{Path, PathBuf};
+
+use rakurs_server::accounts::purge_deleted_stations;
+use rakurs_server::auth::purge_expired_codes;
+use rakurs_server::rate_limit::purge_expired_counters;
+use serde_json::json;
+
+use crate::support::{EventSocket, PopulatedStation, TestApp, TestClient, start_with_team};
+
+async fn delete_user(user: &TestClient) {
+    user.post("/account/deletion", &json!({}))
+        .await
+        .expect_success();
+}
+
+/// Confirms with `ПТО «Северный»` as a user would type it.
+async fn delete_station(administrator: &TestClient) {
+    let body = json!({ "stationName": " пто \"северный\"" });
+    administrator
+        .post("/account/deletion", &body)
+        .await
+        .expect_success();
+}
+
+fn list_files(path: &Path) -> Vec<PathBuf> {
+    if path.is_file() {
+        return vec![path.to_owned()];
+    }
+    path.read_dir()
+        .unwrap()
+        .flat_map(|entry| list_files(&entry.unwrap().path()))
+        .collect()
+}
+
+#[tokio::test]
+async fn deleting_a_user_without_a_station_leaves_no_row() {
+    let app = TestApp::start().await;
+
+    delete_user(&app.create_user().await).await;
+
+    assert_eq!(app.dump_database().await, [""; 0]);
+}
+
+#[tokio::test]
+async fn no_row_refers_to_a_deleted_expert() {
+    let station = PopulatedStation::start().await;
+
+    delete_user(&station.expert).await;
+
+    let mut rows = station.app.dump_database().await;
+    rows.retain(|row| row.contains(&station.expert.user_id.to_string()));
+    assert_eq!(rows, [""; 0]);
+}
+
+#[tokio::test]
+async fn inspection_of_a_deleted_expert_is_synchronized_without_its_author() {
+    let station = PopulatedStation::start().await;
+    let log = station
+        .administrator
+        .get("/inspections")
+        .await
+        .expect_success();
+
+    delete_user(&station.expert).await;
+
+    let path = format!("/inspections?changedSince={}", log["changeCursor"]);
+    let changes = station.administrator.get(&path).await.expect_success();
+    assert_eq!(changes["items"][0]["id"], station.delivered_inspection.id);
+    assert_eq!(changes["items"][0].get("expertEmail"), Some(&json!(null)));
+}
+
+#[tokio::test]
+async fn station_deletion_requires_the_name_of_the_station() {
+    let (app, administrator, _) = start_with_team().await;
+    let previous_rows = app.dump_database().await;
+
+    for body in [
+        json!({}),
+        json!({ "stationName": "" }),
+        json!({ "stationName": "ПТО" }),
+    ] {
+        administrator
+            .post("/account/deletion", &body)
+            .await
+            .assert_problem(400, "stationNameMismatch");
+    }
+
+    assert_eq!(app.dump_database().await, previous_rows);
+}
+
+#[tokio::test]
+async fn station_deletion_ends_the_access_of_every_member() {
+    let (_app, administrator, expert) = start_with_team().await;
+    let mut socket = EventSocket::subscribe(&expert).await;
+
+    delete_station(&administrator).await;
+
+    socket.assert_closed().await;
+    for member in [administrator, expert] {
+        member
+            .get("/account")
+            .await
+            .assert_problem(401, "unauthenticated");
+    }
+}
+
+#[tokio::test]
+async fn deleted_station_cannot_be_joined() {
+    let (app, administrator, _) = start_with_team().await;
+    let invite_code = administrator.fetch_invite_code().await;
+
+    delete_station(&administrator).await;
+
+    app.create_user()
+        .await
+        .join_station(&invite_code)
+        .await
+        .assert_problem(400, "unknownInviteCode");
+}
+
+#[tokio::test]
+async fn deleted_address_signs_up_as_a_new_user_before_the_purge() {
+    let (app, administrator, _) = start_with_team().await;
+    delete_station(&administrator).await;
+
+    let account = app.sign_in(&administrator.get_email()).await;
+
+    assert_ne!(account["user"]["id"], json!(administrator.user_id));
+    assert_eq!(account["station"], json!(null));
+}
+
+#[tokio::test]
+async fn purge_leaves_no_row_file_or_drive_token() {
+    let PopulatedStation {
+        app,
+        administrator,
+        drive_account,
+        ..
+    } = PopulatedStation::start().await;
+    let photo_directory = &app.state.config.photos.photo_directory;
+    app.receive_code(&administrator.get_email()).await;
+    administrator
+        .post("/cloud/authorizations", &json!({ "provider": "google" }))
+        .await
+        .expect_success();
+    assert!(!list_files(photo_directory).is_empty() && drive_account.count_grants() > 0);
+
+    delete_station(&administrator).await;
+    app.execute_sql(
+        "UPDATE sign_in_codes SET expires_at = expires_at - interval '1 day';
+         UPDATE rate_limit_counters SET expires_at = expires_at - interval '1 day'",
+    )
+    .await;
+    purge_deleted_stations(app.state.clone()).await.unwrap();
+    purge_expired_codes(app.state.clone()).await.unwrap();
+    purge_expired_counters(app.state.clone()).await.unwrap();
+
+    assert_eq!(app.dump_database().await, [""; 0]);
+    assert_eq!(list_files(photo_directory), Vec::<PathBuf>::new());
+    assert_eq!(drive_account.count_grants(), 0);
+}
+
+#[tokio::test]
+async fn purge_keeps_the_files_on_the_drive() {
+    let station = PopulatedStation::start().await;
+
+    delete_station(&station.administrator).await;
+    purge_deleted_stations(station.app.state.clone())
+        .await
+        .unwrap();
+
+    station
+        .delivered_inspection
+        .assert_on_drive(&station.drive_account, "Inspections");
+}
+
+#[tokio::test]
+async fn purge_keeps_the_rows_and_files_of_another_station() {
+    let PopulatedStation { app, draft, .. } = PopulatedStation::start().await;
+    let previous_rows = app.dump_database().await;
+
+    delete_station(&app.create_administrator().await).await;
+    purge_deleted_stations(app.state.clone()).await.unwrap();
+
+    assert_eq!(app.dump_database().await, previous_rows);
+    assert!(draft.get_original_path(&app, 0).exists());
+}

@@ -1,0 +1,5 @@
+//! Tests that run against every operation in `openapi.json`.
+
+mod authorization;
+mod malformed_input;
+mod request;

@@ -3,7 +3,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_PACKAGES = ['nanoid', 'make-plural', '@shopify/flash-list'];
+const ESM_PACKAGES = ['nanoid', 'make-plural', 'p-limit', 'yocto-queue', '@shopify/flash-list'];
 const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
 
 module.exports = {

@@ -1,6 +1,6 @@
 import type { Schemas } from '../api/types';
 import type { Delay } from './delay';
-import { type Slot, SLOTS } from './slots';
+import { getSlotPhase, listPhaseSlots, type Slot, SLOTS } from './slots';
 
 export type RemoteInspection = Schemas['Inspection'];
 export type RemotePhoto = Schemas['Photo'];
@@ -50,6 +50,14 @@ export function findFirstEmptySlot(inspection: Inspection): Slot | undefined {
   return SLOTS.find((slot) => !findPhoto(inspection, slot));
 }
 
+/** Exit slots unlock once every entry slot has a photo. */
+export function isSlotLocked(inspection: Inspection, slot: Slot): boolean {
+  return (
+    getSlotPhase(slot) === 'exit' &&
+    listPhaseSlots('entry').some((entrySlot) => !findPhoto(inspection, entrySlot))
+  );
+}
+
 export function isDraft(inspection: Inspection): boolean {
   return inspection.acceptedAt === null;
 }
@@ -77,6 +85,10 @@ export function listUnsentPhotos(inspection: Inspection): Photo[] {
   return inspection.photos.filter(
     (photo) => photo.localPath !== null && !(isOnServer(photo) && isAcceptedOnServer(inspection)),
   );
+}
+
+export function countPendingPhotos(inspections: Inspection[]): number {
+  return inspections.flatMap(({ photos }) => photos).filter((photo) => !isOnDrive(photo)).length;
 }
 
 export function listLocalPaths({ photos, replacedFiles }: Inspection): string[] {

@@ -11,6 +11,11 @@ export function toStationTime(time: string | number, utcOffsetMinutes: number): 
   return dayjs.utc(time).add(utcOffsetMinutes, 'minute');
 }
 
+/** Returns the number of the station's calendar day that contains `timeMs`, counted from 1970. */
+export function getDayNumber(timeMs: number, utcOffsetMinutes: number): number {
+  return Math.floor((timeMs / 60_000 + utcOffsetMinutes) / (24 * 60));
+}
+
 /** Formats an offset as `+03:00`. */
 export function formatUtcOffset(utcOffsetMinutes: number): string {
   const sign = utcOffsetMinutes < 0 ? '-' : '+';

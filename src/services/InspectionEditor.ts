@@ -1,6 +1,6 @@
 import type { Station, User } from '../api/types';
 import type { CapturedImage, CryptoProvider } from '../device/types';
-import { type Inspection, isDraft } from '../domain/inspection';
+import type { Inspection } from '../domain/inspection';
 import * as changes from '../domain/inspectionChanges';
 import type { Slot } from '../domain/slots';
 import type { SessionStore } from '../stores/sessionStore';
@@ -18,24 +18,23 @@ export class InspectionEditor {
     private readonly crypto: CryptoProvider,
   ) {}
 
-  /** Returns the new draft's ID. */
-  async startInspection(details: changes.DraftDetails): Promise<string> {
+  /** Returns the new draft's ID at once; `distanceMeasurement` is added whenever it resolves. */
+  async startInspection(
+    details: changes.DraftDetails,
+    distanceMeasurement?: Promise<number | null>,
+  ): Promise<string> {
     const { station, user } = this.getMembership();
     const draft = changes.createDraft(generateId(this.crypto), details, station, user, Date.now());
     await this.repository.addDraft(draft);
+    void distanceMeasurement?.then((distanceMeters) =>
+      this.repository.saveQueueState(draft.id, (inspection) => ({ ...inspection, distanceMeters })),
+    );
     return draft.id;
   }
 
   editDraft(id: string, details: changes.DraftDetails): Promise<void> {
     return this.repository.saveUserChange(id, (inspection) =>
       changes.editDraft(inspection, details),
-    );
-  }
-
-  /** The position can arrive well after Start, which never waits for it. */
-  recordDistance(id: string, distanceMeters: number): Promise<void> {
-    return this.repository.saveUserChange(id, (inspection) =>
-      isDraft(inspection) ? { ...inspection, distanceMeters } : inspection,
     );
   }
 

@@ -34,4 +34,12 @@ export const textVariants = {
   },
 } satisfies Record<string, TextStyle>;
 
+/** A line height would misalign the text of an iOS input, and a field draws its own focus border. */
+export const inputTextStyle = {
+  fontFamily: textVariants.body.fontFamily,
+  fontSize: textVariants.body.fontSize,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+} satisfies TextStyle;
+
 export type TextVariant = keyof typeof textVariants;

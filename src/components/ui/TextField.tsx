@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { radii, spacing, textVariants, touchSizes, usePalette } from '../../theme';
+import { inputTextStyle, radii, spacing, touchSizes, usePalette } from '../../theme';
 import { Column, Row } from './Layout';
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -83,10 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.md,
     borderWidth: 1,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    fontFamily: textVariants.body.fontFamily,
-    fontSize: textVariants.body.fontSize,
+    ...inputTextStyle,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
 });

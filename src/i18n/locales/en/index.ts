@@ -1,15 +1,29 @@
+import { capture } from './capture';
+import { card } from './card';
 import { cloud } from './cloud';
 import { common } from './common';
+import { draft } from './draft';
 import { errors } from './errors';
 import { format } from './format';
-import { subscription } from './subscription';
+import { inspection } from './inspection';
+import { log } from './log';
 import { map } from './map';
+import { queue } from './queue';
+import { subscription } from './subscription';
+import { viewer } from './viewer';
 
 export const en = {
+  capture,
+  card,
   cloud,
   common,
+  draft,
   errors,
   format,
-  subscription,
+  inspection,
+  log,
   map,
+  queue,
+  subscription,
+  viewer,
 };

@@ -1,10 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '../../components/ui';
+import { countPendingPhotos } from '../../domain/inspection';
+import { usePendingInspections } from '../../hooks/useInspections';
 import { useTranslation } from '../../i18n';
-import { usePalette } from '../../theme';
+import { darkPalette, radii, spacing, usePalette } from '../../theme';
 
 const TABS = [
   { routeName: 'index', labelKey: 'log', icon: 'list' },
@@ -16,6 +18,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useTranslation();
   const { surface, border } = usePalette();
+  const pendingPhotoCount = countPendingPhotos(usePendingInspections());
   return (
     <Row
       role="tablist"
@@ -44,6 +47,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {t.common.tabs[labelKey]}
             </Text>
+            {routeName === 'queue' && pendingPhotoCount > 0 && (
+              <View style={styles.badge}>
+                <Text
+                  variant="captionStrong"
+                  allowFontScaling={false}
+                  isCentered
+                  style={styles.count}
+                >
+                  {pendingPhotoCount > 99 ? '99+' : pendingPhotoCount}
+                </Text>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -53,5 +68,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
+  badge: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: '54%',
+    minWidth: 18,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
+    borderRadius: radii.round,
+    backgroundColor: darkPalette.warning,
+  },
+  count: { color: darkPalette.page },
   tab: { flex: 1, minHeight: 60, gap: 2, alignItems: 'center', justifyContent: 'center' },
 });

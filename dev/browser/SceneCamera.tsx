@@ -10,6 +10,7 @@ import {
 
 import type { CameraProps } from '../../src/device/types';
 import type { Slot } from '../../src/domain/slots';
+import { useInspection } from '../../src/hooks/useInspections';
 import { captureImage, getSceneUrl } from './captureImage';
 import { getConditions } from './conditions';
 
@@ -20,9 +21,10 @@ export function SceneCamera({
   onReady,
   onError,
 }: CameraProps): ReactElement | null {
-  const { slot } = useLocalSearchParams<{ id: string; slot: Slot }>();
+  const { id, slot = 'entry-1' } = useLocalSearchParams<{ id: string; slot?: Slot }>();
+  const { plate } = useInspection(id)!;
   const [droppedImageUrl, setDroppedImageUrl] = useState<string | null>(null);
-  const imageUrl = droppedImageUrl ?? getSceneUrl('А123ВС 77', slot);
+  const imageUrl = droppedImageUrl ?? getSceneUrl(plate, slot);
   const { camera } = getConditions();
 
   useImperativeHandle(ref, () => ({ takePicture: () => captureImage(imageUrl) }));

@@ -1,0 +1,96 @@
+import { Image } from 'expo-image';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { VehicleOutline } from '../../components/artwork/VehicleOutline';
+import { OverlayLabel } from '../../components/inspection/OverlayLabel';
+import { Column, Text } from '../../components/ui';
+import { useDevice } from '../../contexts/AppContext';
+import { getSlotSide, type Slot } from '../../domain/slots';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../i18n';
+import { mediaPalette, radii } from '../../theme';
+import type { ShutterState } from './useShutter';
+
+/** The sensor's 4:3 frame in an upright phone. iOS crops the photo to the shape of the preview. */
+const FRAME_ASPECT_RATIO = 3 / 4;
+
+interface ViewfinderProps {
+  slot: Slot;
+  state: ShutterState;
+  isCameraReady: boolean;
+}
+
+/** Fits the camera, which is its child, into the parent, and draws the guide or the preview over it. */
+export function Viewfinder({
+  slot,
+  state,
+  isCameraReady,
+  children,
+}: PropsWithChildren<ViewfinderProps>): ReactElement {
+  const t = useTranslation();
+  const { files } = useDevice();
+  const [width, setWidth] = useState(0);
+  useAnnouncement(state.step === 'countdown' ? String(state.secondsLeft) : null);
+
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setWidth(Math.min(layout.width, layout.height * FRAME_ASPECT_RATIO))
+      }
+    >
+      <Column align="center" justify="center" style={[styles.frame, { width }]}>
+        {children}
+        {!isCameraReady && <OverlayLabel text={t.capture.cameraStarting} isBusy />}
+        {isCameraReady && width > 0 && state.step === 'aiming' && (
+          <View style={styles.outline}>
+            <VehicleOutline side={getSlotSide(slot)} width={width} color={mediaPalette.onFill} />
+          </View>
+        )}
+        {state.step === 'countdown' && (
+          <Column align="center" justify="center" style={styles.countdown}>
+            <Text
+              variant="display"
+              color="onFill"
+              allowFontScaling={false}
+              isTabular
+              style={styles.seconds}
+            >
+              {state.secondsLeft}
+            </Text>
+          </Column>
+        )}
+        {state.step === 'saving' && <OverlayLabel text={t.capture.saving} isBusy />}
+      </Column>
+      {'picture' in state && (
+        <Image
+          source={files.getUri(state.picture.localPath)}
+          contentFit="contain"
+          accessible
+          accessibilityLabel={t.capture.preview}
+          style={styles.preview}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: FRAME_ASPECT_RATIO,
+    overflow: 'hidden',
+    backgroundColor: mediaPalette.control,
+  },
+  outline: { opacity: 0.6, pointerEvents: 'none' },
+  countdown: {
+    width: 144,
+    height: 144,
+    borderRadius: radii.round,
+    backgroundColor: mediaPalette.scrim,
+  },
+  seconds: { fontSize: 80, lineHeight: 96 },
+  preview: { ...StyleSheet.absoluteFill, backgroundColor: mediaPalette.page },
+});

@@ -1,0 +1,1 @@
+export { InspectionCardScreen as default } from '../../../../src/screens/card/InspectionCardScreen';

@@ -73,9 +73,11 @@ export function renderVehicleScene({ plate, side, phase }: VehicleScene): string
     ${renderHall(phase === 'exit', laneMarking)}
     <g transform="translate(0 ${groundY}) scale(${scale})">
       ${renderSoftEllipse('shadow', [0, -6], [halfLength * 1.6, 36], 0.7)}
-      <filter id="blur" y="-.5" height="2"><feGaussianBlur stdDeviation="3"/></filter>
-      <path d="M${-halfLength},3 H${halfLength} l-10,-31 H${10 - halfLength} Z" fill="#04060a"
-        fill-opacity=".85" filter="url(#blur)"/>
+      <filter id="blur" y="-.5" height="2" color-interpolation-filters="sRGB">
+        <feGaussianBlur stdDeviation="3.5"/>
+      </filter>
+      <path d="M${-halfLength},3 H${halfLength} l-10,-31 H${10 - halfLength} Z" fill="#000"
+        fill-opacity=".78" filter="url(#blur)"/>
       ${renderVehicle(selectByHash(BODY_TYPES, hash), side, plate)}
     </g>
   </svg>`;

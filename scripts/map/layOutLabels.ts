@@ -9,9 +9,9 @@ import type { TownRank, TownRecord } from '../../src/components/map/mapFormat';
 import type { SourceTown } from './loadTowns';
 
 /** In dp, including the gap between two labels. */
-const LABEL_HEIGHT = 30;
-const LABEL_PADDING = 12;
-const CHARACTER_WIDTH = 7.6;
+const LABEL_HEIGHT = 25;
+const LABEL_PADDING = 4;
+const CHARACTER_WIDTH = 7.4;
 const NEIGHBOR_MIN_ZOOM = 4;
 const ZOOMS = Array.from(
   { length: (MAX_ZOOM - MIN_ZOOM) / ZOOM_STEP + 1 },

@@ -45,7 +45,7 @@ function loadSeas(): Polyline[] {
   // A few degenerate islands have reversed winding, which d3 reads as covering the whole globe.
   const holes = loadPolylines('world-atlas/land-10m.json', 'land')
     .filter((ring) => getSignedArea(ring) < SOURCE_WORLD_SIZE ** 2 / 2)
-    .map((ring) => ring.reverse());
+    .map((ring) => smoothPolyline(ring).reverse());
   return [exterior, ...holes];
 }
 

@@ -14,7 +14,7 @@ const [WORLD_ZOOM, REGION_ZOOM, DETAIL_ZOOM] = TILE_ZOOMS;
 const TOLERANCE_BY_ZOOM: Record<number, number> = {
   [WORLD_ZOOM]: 20,
   [REGION_ZOOM]: 12,
-  [DETAIL_ZOOM]: 12,
+  [DETAIL_ZOOM]: 14,
 };
 /** In tiles. Neighbouring tiles overlap by 1 dp, which hides anti-aliasing seams. */
 const TILE_BUFFER = 1 / TILE_SIZE;

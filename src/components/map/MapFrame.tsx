@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { radii, spacing, usePalette } from '../../theme';
 import { Divider, IconButton, Text } from '../ui';
-import { type Camera, TOWN_ZOOM, type ViewportSize } from './camera';
+import { type Camera, snapZoom, TOWN_ZOOM, type ViewportSize } from './camera';
 import { ScaleBar } from './ScaleBar';
 
 interface MapFrameProps {
@@ -44,7 +44,7 @@ export function MapFrame({
         >
           {children}
         </View>
-        {(!hasPin || camera.zoom < TOWN_ZOOM) && (
+        {(!hasPin || snapZoom(camera.zoom) < TOWN_ZOOM) && (
           <View style={[panelStyle, styles.hint]}>
             <Text variant="caption">{hasPin ? t.map.refineHint : t.map.placeHint}</Text>
           </View>

@@ -46,7 +46,6 @@ export const MapTile = memo(function MapTile({
       unscaledZoom={tile.zoom}
     >
       <Svg width={SVG_SIZE} height={SVG_SIZE} viewBox={`-1 -1 ${SVG_SIZE} ${SVG_SIZE}`}>
-        <Path d={GRID_PATH} stroke={colors.urbanAreas} />
         <G
           transform={`translate(${-left} ${-top}) scale(${scale})`}
           strokeWidth={RIVER_WIDTH / scale}
@@ -61,6 +60,7 @@ export const MapTile = memo(function MapTile({
             />
           ))}
         </G>
+        <Path d={GRID_PATH} stroke={palette.textSecondary} strokeOpacity={0.08} />
       </Svg>
     </MapAnchor>
   );

@@ -48,7 +48,7 @@ export function NativePinMap(props: PinMapProps): ReactElement {
 
   return (
     <MapFrame
-      camera={viewport}
+      camera={camera}
       hasPin={point !== null}
       onResize={setSize}
       onZoom={(delta) => moveCamera(stepZoom(camera, delta, getZoomFocus(camera, size, point)))}

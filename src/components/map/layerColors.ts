@@ -10,7 +10,7 @@ export const RIVER_WIDTH = 1.5;
 export function getLayerColors(palette: Palette): Record<LayerName, string> {
   const tintLand = (color: string, ratio: number): string =>
     interpolateColor(ratio, [0, 1], [palette.surface, color], 'RGB', { gamma: 1 });
-  const water = tintLand(palette.accent, 0.22);
+  const water = tintLand(palette.accent, 0.17);
   return {
     urbanAreas: tintLand(palette.textSecondary, 0.09),
     seas: water,

@@ -13,6 +13,7 @@ import {
   getScreenOffset,
   getWorldPoint,
   panCamera,
+  snapZoom,
   stepZoom,
   zoomCamera,
   type Camera,
@@ -61,6 +62,13 @@ export function useMapGesture({
     };
   }
 
+  /** Ends on a snapped zoom, which is the zoom that the scale bar describes. */
+  function settleCamera(translation: ScreenOffset): void {
+    'worklet';
+    const { x, y, zoom } = panCamera(camera.get(), translation);
+    animateCamera(camera, { x, y, zoom: snapZoom(zoom) });
+  }
+
   const pan = Gesture.Pan()
     .withTestId('map-pan')
     .minDistance(PAN_MIN_DISTANCE)
@@ -82,9 +90,8 @@ export function useMapGesture({
       else camera.set(panCamera(camera.get(), { x: changeX, y: changeY }));
     })
     .onEnd(({ velocityX, velocityY }) => {
-      const fling = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };
       if (grabOffset.get()) scheduleOnRN(placePin, pin.get());
-      else animateCamera(camera, panCamera(camera.get(), fling));
+      else settleCamera({ x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS });
     });
 
   const pinch = Gesture.Pinch()
@@ -92,7 +99,8 @@ export function useMapGesture({
     .onChange(({ scaleChange, focalX, focalY }) => {
       const zoom = camera.get().zoom + Math.log2(scaleChange);
       camera.set(zoomCamera(camera.get(), zoom, getTouchOffset(focalX, focalY)));
-    });
+    })
+    .onEnd(() => settleCamera({ x: 0, y: 0 }));
 
   const doubleTap = Gesture.Tap()
     .withTestId('map-double-tap')

@@ -10,8 +10,11 @@ import { TilePinMap } from '../src/components/map/TilePinMap';
 import { createDevice } from '../src/device/createDevice';
 import type { Device } from '../src/device/types';
 import { Services } from '../src/services/Services';
+import { captureImage, getSceneUrl } from './browser/captureImage';
 import { exposeControls } from './browser/controls';
 import { createBrowserDevice } from './browser/createBrowserDevice';
+import type { DemoPhone } from './demo/addDemoInspection';
+import { seedPhoneAtDemoSignIn } from './demo/seedDemoPhone';
 
 /** The development server listens on the port after the bundler's. */
 function getApiUrl(bundlerHost: string): string {
@@ -19,8 +22,9 @@ function getApiUrl(bundlerHost: string): string {
   return `http://${hostname}:${Number(port) + 1}`;
 }
 
-function startApp(device: Device): Services {
+function startApp(device: Device, captureScene: DemoPhone['captureScene']): Services {
   const dependencies = { device, services: new Services(device) };
+  seedPhoneAtDemoSignIn({ ...dependencies, captureScene });
   registerRootComponent(() => <App dependencies={dependencies} />);
   return dependencies.services;
 }
@@ -29,9 +33,15 @@ function startApp(device: Device): Services {
 const isConsentPopup = maybeCompleteAuthSession().type === 'success';
 
 if (Platform.OS !== 'web') {
-  startApp(createDevice(getApiUrl(Constants.expoConfig!.hostUri!), TilePinMap));
+  startApp(createDevice(getApiUrl(Constants.expoConfig!.hostUri!), TilePinMap), null);
+} else if (location.hostname === 'localhost') {
+  // A drive's consent page returns to 127.0.0.1, and must share the preview's origin.
+  location.hostname = '127.0.0.1';
 } else if (!isConsentPopup) {
   void createBrowserDevice(getApiUrl(location.host)).then((device) =>
-    exposeControls(device, startApp(device)),
+    exposeControls(
+      device,
+      startApp(device, (plate, slot) => captureImage(getSceneUrl(plate, slot))),
+    ),
   );
 }

@@ -4,14 +4,17 @@ import { buildAppCommand, buildServerCommand } from './commands';
 import { type LaunchOptions, parseLaunchOptions } from './options';
 import { assertPortsAreFree, assertPostgresResponds } from './preconditions';
 import { buildPreviewBundle, fetchWhenReady } from './readiness';
+import { seedDemoStation } from './seedDemoStation';
 import { formatSummary } from './summary';
 
 async function reportWhenReady(options: LaunchOptions): Promise<void> {
-  await Promise.all([
-    fetchWhenReady(`${options.apiUrl}/ready`),
+  const seeding = fetchWhenReady(`${options.apiUrl}/ready`).then(() => seedDemoStation(options));
+  // Expo prints a bundling error itself.
+  const [seedingResult] = await Promise.allSettled([
+    seeding,
     buildPreviewBundle(options.previewUrl),
   ]);
-  console.log(formatSummary(options));
+  console.log(formatSummary(options, seedingResult));
 }
 
 async function runCommands(): Promise<void> {
@@ -22,7 +25,7 @@ async function runCommands(): Promise<void> {
     killOthersOn: ['success', 'failure'],
     prefixColors: ['magenta', 'cyan'],
   });
-  reportWhenReady(options).catch(console.error);
+  void reportWhenReady(options);
   // A failed command has printed its own error.
   process.exit(
     await result.then(

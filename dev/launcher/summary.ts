@@ -1,24 +1,31 @@
+import { DEMO_ADMINISTRATOR_EMAIL, DEMO_EXPERT_EMAIL, REJECTED_PLATE } from '../demo/demoData';
 import type { LaunchOptions } from './options';
 
-export function formatSummary({
-  port,
-  previewUrl,
-  apiUrl,
-  fakesUrl,
-  lanHost,
-}: LaunchOptions): string {
+const TEST_LOGINS = `Test logins:
+
+  ${DEMO_ADMINISTRATOR_EMAIL}     administrator of the demo station
+  ${DEMO_EXPERT_EMAIL}   its expert
+  any other address    a new user
+
+${REJECTED_PLATE} fails on purpose: clear the faults on the fake Yandex Disk's page, then tap Retry.`;
+
+export function formatSummary(
+  { port, previewUrl, apiUrl, fakesUrl, lanHost }: LaunchOptions,
+  seedingResult: PromiseSettledResult<void>,
+): string {
   const phoneHint = lanHost
     ? `open exp://${lanHost}:${port} in Expo Go, on the same network`
     : 'restart with "npm run dev -- --lan"';
   return `
 Rakurs is running.
 
-  Preview            ${previewUrl}
-  On a phone         ${phoneHint}
-  API                ${apiUrl}
-  Fake Yandex Disk   ${fakesUrl}/yandex
-  Fake Google Drive  ${fakesUrl}/google
+  Preview              ${previewUrl}
+  On a phone           ${phoneHint}
+  API                  ${apiUrl}
+  Fake Yandex Disk     ${fakesUrl}/yandex
+  Fake Google Drive    ${fakesUrl}/google
 
-Sign in with any address. Its code appears here and at ${fakesUrl}/mail
+${seedingResult.status === 'fulfilled' ? TEST_LOGINS : `No demo station: ${seedingResult.reason.message}.`}
+Ask for a sign-in code in the app. It then appears below, and at ${fakesUrl}/mail
 `;
 }

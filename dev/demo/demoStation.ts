@@ -1,0 +1,82 @@
+import sharp from 'sharp';
+
+import type { CapturedImage } from '../../src/device/types';
+import { getSlotPhase, getSlotSide, type Slot } from '../../src/domain/slots';
+import { Services } from '../../src/services/Services';
+import { FakeDriveAccount } from '../fakeDrive';
+import { createStation, type DevServerUrls, joinStation, type Login, signIn } from '../logins';
+import { createMemoryDevice } from '../memory/memoryDevice';
+import { renderVehicleScene } from '../scenes/renderVehicleScene';
+import { addDemoInspection } from './addDemoInspection';
+import {
+  DELAYED_PLATE,
+  DEMO_ADMINISTRATOR_EMAIL,
+  DEMO_EXPERT_EMAIL,
+  type DemoInspection,
+  REJECTED_PLATE,
+} from './demoData';
+
+/** Below the server's timeout of 60 s for a drive request. */
+const UPLOAD_DELAY_MS = 45_000;
+
+interface DemoTeam {
+  administrator: Login;
+  expert: Login;
+}
+
+/** Creates the linked demo station without inspections. It replaces an earlier demo station. */
+export async function createDemoStation(urls: DevServerUrls): Promise<DemoTeam> {
+  let login = await signIn(urls, DEMO_ADMINISTRATOR_EMAIL);
+  if (login.account.station) {
+    await login.client.POST('/account/deletion', {
+      body: { stationName: login.account.station.name },
+    });
+    login = await signIn(urls, DEMO_ADMINISTRATOR_EMAIL);
+  }
+  const administrator = await createStation(login);
+  const expert = await joinStation(await signIn(urls, DEMO_EXPERT_EMAIL), administrator);
+
+  const drive = new FakeDriveAccount(urls, 'yandex', 'pto-severny');
+  const matchLastPhoto = (plate: string): { operation: 'upload'; pathContains: string } => ({
+    operation: 'upload',
+    pathContains: `${plate.replaceAll(' ', '')}_exit_04`,
+  });
+  await drive.clearFaults();
+  await drive.injectFault({ kind: 'badRequest', ...matchLastPhoto(REJECTED_PLATE) });
+  await drive.injectFault({
+    kind: 'stall',
+    delayMs: UPLOAD_DELAY_MS,
+    ...matchLastPhoto(DELAYED_PLATE),
+  });
+  await drive.linkStation(administrator);
+  return { administrator, expert };
+}
+
+/** Sends `inspections` through the app's own queue, from a phone that both members share. */
+export async function uploadDemoInspections(
+  { apiUrl }: DevServerUrls,
+  { administrator, expert }: DemoTeam,
+  inspections: DemoInspection[],
+): Promise<void> {
+  const device = createMemoryDevice(apiUrl);
+  const services = new Services(device);
+  await services.session.signIn(expert.token, expert.account);
+  await services.synchronize();
+  for (const inspection of inspections) {
+    const author = inspection.isByAdministrator ? administrator : expert;
+    await addDemoInspection({ device, services, captureScene }, inspection, author.account.user);
+  }
+  await services.queue.run();
+  services.queue.stop();
+}
+
+async function captureScene(plate: string, slot: Slot): Promise<CapturedImage> {
+  const scene = renderVehicleScene({ plate, side: getSlotSide(slot), phase: getSlotPhase(slot) });
+  return {
+    encodeJpeg: (quality) =>
+      sharp(Buffer.from(scene))
+        .jpeg({ quality: Math.round(quality * 100) })
+        .toBuffer(),
+    release: () => {},
+  };
+}

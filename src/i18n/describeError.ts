@@ -1,4 +1,4 @@
-import { getErrorCode, type RequestErrorCode } from '../api/errors';
+import { ApiError, getErrorCode, type RequestErrorCode } from '../api/errors';
 import type { Translation } from '.';
 
 /** Returns the message for a failed request. `screenMessages` covers codes of the caller's routes. */
@@ -7,5 +7,8 @@ export function describeError(
   t: Translation,
   screenMessages: Partial<Record<RequestErrorCode, string>> = {},
 ): string {
+  if (error instanceof ApiError && error.problem.retryAfterSeconds) {
+    return t.common.rateLimited(t.format.duration(Math.ceil(error.problem.retryAfterSeconds / 60)));
+  }
   return { ...t.errors, ...screenMessages }[getErrorCode(error)] ?? t.errors.internal;
 }

@@ -10,8 +10,14 @@ export const common = {
   offline: 'Offline',
   openSettings: 'Open settings',
   loadFailed: 'Could not load',
+  rateLimited: (delay: string): string => `Too many tries. Try again in ${delay}.`,
   tabs: { log: 'Log', queue: 'Queue', subscription: 'Subscription', settings: 'Settings' },
   cloudProviders: { yandex: 'Yandex Disk', google: 'Google Drive' },
+  unsavedChanges: {
+    title: 'Leave without saving?',
+    message: 'What you entered will be lost.',
+    action: 'Leave',
+  },
   unknownRoute: {
     title: 'This page does not exist',
     message: 'The link is wrong or out of date.',

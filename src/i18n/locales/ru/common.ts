@@ -12,8 +12,14 @@ export const common: typeof english = {
   offline: 'Нет сети',
   openSettings: 'Открыть настройки',
   loadFailed: 'Не удалось загрузить',
+  rateLimited: (delay) => `Слишком много попыток. Повторите через ${delay}.`,
   tabs: { log: 'Журнал', queue: 'Очередь', subscription: 'Подписка', settings: 'Настройки' },
   cloudProviders: { yandex: 'Яндекс Диск', google: 'Google Диск' },
+  unsavedChanges: {
+    title: 'Закрыть без сохранения?',
+    message: 'Всё, что вы ввели, пропадёт.',
+    action: 'Не сохранять',
+  },
   unknownRoute: {
     title: 'Такой страницы нет',
     message: 'Ссылка неверная или устарела.',

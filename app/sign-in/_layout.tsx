@@ -1,0 +1,3 @@
+export { StackNavigator as default } from '../../src/screens/navigation/StackNavigator';
+
+export const unstable_settings = { anchor: 'index' };

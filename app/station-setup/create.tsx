@@ -1,0 +1,1 @@
+export { CreateStationScreen as default } from '../../src/screens/stationSetup/CreateStationScreen';

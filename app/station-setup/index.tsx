@@ -1,0 +1,1 @@
+export { StationSetupScreen as default } from '../../src/screens/stationSetup/StationSetupScreen';

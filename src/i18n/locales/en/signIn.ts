@@ -1,0 +1,35 @@
+export const signIn = {
+  purpose: 'Inspection photos, named and delivered to your station’s drive.',
+  emailLabel: 'E-mail',
+  emailHint: 'We will send a sign-in code. No password needed.',
+  consent: 'I agree to the processing of my personal data',
+  consentRequired: 'Tick the box to continue.',
+  privacyLink: 'What we store and why',
+  getCode: 'Get code',
+  sessionExpired: {
+    title: 'Your sign-in has expired',
+    message: 'Sign in again. The photos on this phone are safe.',
+  },
+  removed: {
+    title: 'You were removed from the station',
+    message: 'To return, sign in and ask the administrator for a new invite code.',
+  },
+  code: {
+    header: 'Sign in',
+    title: 'Enter the code',
+    sentTo: 'We sent six digits to',
+    cellLabel: 'Digit of the code',
+    hint: 'The code works for 10 minutes. No e-mail? Look in the spam folder.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendCountdown: (seconds: number): string => `You can ask for a new code in ${seconds}\u00a0s`,
+    resent: 'New code sent',
+  },
+  errors: {
+    invalidEmail: 'Check the address. It should look like name@example.com.',
+    mailUnavailable: 'We could not send the e-mail. Check the address and try again.',
+    wrongSignInCode: 'Wrong code. Check the latest e-mail and try again.',
+    expiredSignInCode: 'This code has expired. Ask for a new one.',
+    tooManyCodeAttempts: 'Too many wrong tries. Ask for a new code.',
+  },
+};

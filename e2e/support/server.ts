@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { createStation, joinStation, type Login, signIn } from '../../dev/logins';
 import { DATABASE_URL, SERVER_URLS } from './environment';
 
-function createAddress(role: string) {
+export function createAddress(role: string) {
   return `${role}-${crypto.randomUUID().slice(0, 6)}@example.com`;
 }
 

@@ -1,0 +1,81 @@
+import { expect, getVisibleText, openApp, tapButton, test } from '../support/app';
+import { captureState } from '../support/captureState';
+import { SERVER_URLS } from '../support/environment';
+import { createAddress, createAdministrator, createExpert } from '../support/server';
+import { getCodeCells, receiveCode, submitEmail } from '../support/signIn';
+
+test('sign-in address', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByLabel('E-mail')).toBeVisible();
+  await captureState(page, 'signin', 'empty');
+
+  await page.getByLabel('E-mail').fill('admin@example');
+  await tapButton(page, 'Get code');
+  await expect(getVisibleText(page, /^Check the address/)).toBeVisible();
+  await captureState(page, 'signin', 'invalid-address');
+
+  await page.route('**/auth/code', (route) => route.abort());
+  await submitEmail(page, 'admin@example.com');
+  await expect(getVisibleText(page, /^Cannot reach the server/)).toBeVisible();
+  await captureState(page, 'signin', 'unreachable');
+
+  await page.route('**/auth/code', () => {});
+  await tapButton(page, 'Get code');
+  await expect(page.getByRole('button', { name: 'Get code' })).toBeDisabled();
+  await captureState(page, 'signin', 'sending');
+});
+
+test('sign-in code', async ({ page }) => {
+  await openApp(page);
+  const code = await receiveCode(page, createAddress('admin'));
+  const wrongCode = code === '482915' ? '482916' : '482915';
+  await captureState(page, 'signin', 'code');
+
+  for (let failureCount = 0; failureCount < 4; failureCount++) {
+    await getCodeCells(page).first().fill(wrongCode);
+    await expect(getCodeCells(page).first()).toBeEmpty();
+  }
+  await expect(getVisibleText(page, /^Wrong code/)).toBeVisible();
+  await captureState(page, 'signin', 'wrong-code');
+
+  await getCodeCells(page).first().fill(wrongCode);
+  await expect(getVisibleText(page, /^Too many wrong tries/)).toBeVisible();
+  await captureState(page, 'signin', 'too-many-tries');
+});
+
+test('expired sign-in code', async ({ page, request }) => {
+  const email = createAddress('admin');
+  await openApp(page);
+  const code = await receiveCode(page, email);
+  await request.post(`${SERVER_URLS.apiUrl}/auth/verify`, { data: { email, code } });
+
+  await page.keyboard.type(code);
+
+  await expect(getVisibleText(page, /^This code has expired/)).toBeVisible();
+  await captureState(page, 'signin', 'expired-code');
+});
+
+test('expired session', async ({ page }) => {
+  const login = await createAdministrator();
+  await login.client.DELETE('/auth/session');
+
+  await openApp(page, { login });
+  await page.evaluate(() => window.rakurs.services.synchronize());
+
+  await expect(getVisibleText(page, 'Your sign-in has expired')).toBeVisible();
+  await captureState(page, 'signin', 'session-expired');
+});
+
+test('removed expert', async ({ page }) => {
+  const administrator = await createAdministrator();
+  const login = await createExpert(administrator);
+  await openApp(page, { login });
+
+  await administrator.client.DELETE('/station/experts/{id}', {
+    params: { path: { id: login.account.user.id } },
+  });
+  await page.evaluate(() => window.rakurs.services.synchronize());
+
+  await expect(getVisibleText(page, 'You were removed from the station')).toBeVisible();
+  await captureState(page, 'signin', 'removed');
+});

@@ -13,6 +13,8 @@ Object.assign(piexif.TAGS.Exif, {
 });
 
 const UPRIGHT_ORIENTATION = 1;
+const MARKER_LENGTH = 2;
+const START_OF_SCAN_MARKER = 0xffda;
 /** piexifjs works on strings with one character per byte. */
 const IS_LATIN1 = true;
 
@@ -40,5 +42,20 @@ export function insertExif(
       [piexif.GPSIFD.GPSProcessingMethod]: 'ASCII\0\0\0MANUAL',
     },
   });
-  return strToU8(piexif.insert(exif, strFromU8(jpeg, IS_LATIN1)), IS_LATIN1);
+  // Converting the image data to a string and back would block the UI for several frames.
+  const dataOffset = findImageDataOffset(jpeg);
+  const header = piexif.insert(exif, strFromU8(jpeg.subarray(0, dataOffset), IS_LATIN1));
+  const result = new Uint8Array(header.length + jpeg.length - dataOffset);
+  result.set(strToU8(header, IS_LATIN1));
+  result.set(jpeg.subarray(dataOffset), header.length);
+  return result;
+}
+
+/** Returns the offset after the start-of-scan marker, where piexifjs stops parsing. */
+function findImageDataOffset(jpeg: Uint8Array): number {
+  const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.length);
+  let offset = MARKER_LENGTH;
+  while (view.getUint16(offset) !== START_OF_SCAN_MARKER)
+    offset += MARKER_LENGTH + view.getUint16(offset + MARKER_LENGTH);
+  return offset + MARKER_LENGTH;
 }

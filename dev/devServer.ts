@@ -19,6 +19,8 @@ export interface DevServerOptions {
   arguments?: string[];
   /** Server settings, such as `DATABASE_POOL_SIZE` or `RUST_LOG`. */
   environment?: Record<string, string>;
+  /** The API prints its log there, and the fakes every mail. */
+  stdout?: 'inherit' | 'ignore';
 }
 
 export function buildDevServer(profile: BuildProfile): void {
@@ -52,7 +54,14 @@ export class DevServer {
 
   /** Resolves when the process answers requests. */
   async start(): Promise<void> {
-    const { profile, component, port, dataDirectory, environment } = this.options;
+    const {
+      profile,
+      component,
+      port,
+      dataDirectory,
+      environment,
+      stdout = 'inherit',
+    } = this.options;
     // `--port` is always the API's port, and the fakes listen on the next one.
     const apiPort = component === 'fakes' ? port - 1 : port;
     const child = spawn(
@@ -63,7 +72,7 @@ export class DevServer {
         `--data-directory=${dataDirectory}`,
         ...(this.options.arguments ?? []),
       ],
-      { env: { ...process.env, ...environment }, stdio: ['ignore', 'inherit', 'inherit'] },
+      { env: { ...process.env, ...environment }, stdio: ['ignore', stdout, 'inherit'] },
     );
     const killChild = (): void => void child.kill('SIGKILL');
     process.on('exit', killChild);

@@ -21,7 +21,7 @@ export interface Inspection extends Omit<RemoteInspection, 'photos'> {
   replacedFiles: { slot: Slot; localPath: string }[];
   /** Slots where a colleague's retake won over one taken on this phone. */
   overriddenSlots: Slot[];
-  /** Counts the user's changes on this phone; 0 for an inspection that is only cached here. */
+  /** Grows with each of the user's changes on this phone; 0 for an inspection that is only cached here. */
   localRevision: number;
   /** Applies to sending the record; each photo has its own. */
   transferDelay: Delay | null;

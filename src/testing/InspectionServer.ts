@@ -82,7 +82,7 @@ export class InspectionServer {
     const stored = this.inspections.get(id);
     const photos = body.photos.map((photo): RemotePhoto => {
       const current = stored?.photos.find(({ slot }) => slot === photo.slot);
-      if (current && current.version >= photo.version) return current;
+      if (current && !isLaterVersion(photo, current)) return current;
       return {
         authorId: null,
         ...photo,
@@ -112,6 +112,10 @@ export class InspectionServer {
 
 function parseId(request: Request) {
   return new URL(request.url).pathname.split('/')[2]!;
+}
+
+function isLaterVersion(photo: Schemas['PhotoUpsert'], other: RemotePhoto) {
+  return (photo.version - other.version || photo.takenAt.localeCompare(other.takenAt)) > 0;
 }
 
 function listChanged(inspections: RemoteInspection[], changedSince: number) {

@@ -1,4 +1,6 @@
-import { createMemoryDevice } from '../../dev/memory/memoryDevice';
+import { createHash } from 'node:crypto';
+
+import { createMemoryDevice, webCrypto } from '../../dev/memory/memoryDevice';
 import type { Account } from '../api/types';
 import type { Connection } from '../device/types';
 import { findPhoto } from '../domain/inspection';
@@ -14,13 +16,21 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 export const UPSERT_ROUTE = 'PUT /inspections/*';
 export const UPLOAD_ROUTE = 'POST /inspections/*/photos/*';
 
+/** Web Crypto hashes on another thread, which fake timers do not wait for. */
+async function computeSha256(bytes: Uint8Array) {
+  return Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer;
+}
+
 /** The services with no screen, on fake timers, against an `InspectionServer`. */
 export class TestPhone {
   readonly server = new InspectionServer();
   /** A test injects a failure by replacing an entry. */
   readonly routes: Routes = { ...this.server.routes };
   readonly requestLog = stubServer(this.routes);
-  readonly device = createMemoryDevice('https://api.example.com');
+  readonly device = {
+    ...createMemoryDevice('https://api.example.com'),
+    crypto: { ...webCrypto, computeSha256 },
+  };
   services = new Services(this.device);
 
   /** Returns a signed-in phone whose queue is running. */

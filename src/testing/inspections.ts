@@ -77,6 +77,16 @@ export function buildUploadedInspection(changes: Partial<Inspection> = {}) {
   });
 }
 
+/** Returns uploaded inspections that started a minute apart, newest first. */
+export function buildLog(inspectionCount: number) {
+  return Array.from({ length: inspectionCount }, (_, index) =>
+    buildUploadedInspection({
+      id: `log-${index}`,
+      entryStartedAt: new Date(Date.parse(STARTED_AT) - index * 60_000).toISOString(),
+    }),
+  );
+}
+
 /** Drops the fields that only the phone has. */
 export function convertToRemote({
   photos,

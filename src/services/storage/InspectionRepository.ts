@@ -107,7 +107,9 @@ export class InspectionRepository {
   }
 
   private async commitUserChange(inspection: Inspection): Promise<void> {
-    const changed = { ...inspection, localRevision: inspection.localRevision + 1 };
+    // A plain counter would restart while AsyncStorage is unreadable, and lose to its older copy later.
+    const localRevision = Math.max(inspection.localRevision + 1, Date.now());
+    const changed = { ...inspection, localRevision };
     await this.recoveryRecords.writeRecord(changed);
     await this.commitInspections([changed]);
   }

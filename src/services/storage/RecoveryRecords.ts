@@ -14,7 +14,7 @@ const FILE_NAME_PATTERN = /^([\w-]+)\.(\d+)\.json$/;
  * Overwriting a file is not atomic, so each `localRevision` gets its own.
  */
 export class RecoveryRecords {
-  private readonly revisionsById = new Map<string, number[]>();
+  private readonly revisionsById = new Map<string, Set<number>>();
 
   constructor(private readonly files: FileStore) {}
 
@@ -27,7 +27,7 @@ export class RecoveryRecords {
       const [, id, revisionText] = FILE_NAME_PATTERN.exec(fileName) ?? [];
       if (!id) continue;
       const revision = Number(revisionText);
-      this.revisionsById.set(id, [...(this.revisionsById.get(id) ?? []), revision]);
+      this.addRevision(id, revision);
       if (revision <= (cached.get(id)?.localRevision ?? 0)) continue;
       const bytes = await this.files.readFile(getPath(id, revision));
       candidates.push(parseStoredValue<Inspection>(bytes && strFromU8(bytes)));
@@ -44,15 +44,25 @@ export class RecoveryRecords {
       getPath(id, localRevision),
       strToU8(serializeStoredValue(inspection)),
     );
+    this.addRevision(id, localRevision);
     await this.deleteRecords(id, localRevision);
-    this.revisionsById.set(id, [localRevision]);
   }
 
+  /** Never rejects: the next call tries a remaining record again. */
   async deleteRecords(id: string, keptRevision?: number): Promise<void> {
-    for (const revision of this.revisionsById.get(id) ?? []) {
-      if (revision !== keptRevision) await this.files.deleteFile(getPath(id, revision));
-    }
-    this.revisionsById.delete(id);
+    const revisions = this.revisionsById.get(id) ?? new Set();
+    await Promise.allSettled(
+      [...revisions]
+        .filter((revision) => revision !== keptRevision)
+        .map(async (revision) => {
+          await this.files.deleteFile(getPath(id, revision));
+          revisions.delete(revision);
+        }),
+    );
+  }
+
+  private addRevision(id: string, revision: number): void {
+    this.revisionsById.set(id, (this.revisionsById.get(id) ?? new Set<number>()).add(revision));
   }
 }
 

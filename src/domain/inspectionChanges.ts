@@ -101,7 +101,9 @@ export function acceptInspection(inspection: Inspection, now: number): Inspectio
   if (inspection.photos.length < SLOTS.length) {
     throw new Error(`Cannot accept with ${inspection.photos.length} of ${SLOTS.length} photos`);
   }
-  return { ...inspection, acceptedAt: inspection.acceptedAt ?? new Date(now).toISOString() };
+  if (!isDraft(inspection)) return inspection;
+  // The user never saw the failures of the draft's early transfer, so they no longer count.
+  return { ...requestRetry(inspection), acceptedAt: new Date(now).toISOString() };
 }
 
 /** Resets the attempts on both hops. */

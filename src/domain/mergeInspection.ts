@@ -37,6 +37,12 @@ export function mergeInspection({ remote, local, localAtRequest, now }: MergeInp
     local && remote.acceptedAt === null
       ? { ...local, revision: remote.revision }
       : { ...INITIAL_LOCAL_STATE, ...local, ...remote };
+  // An equal version means that the colleague retook the slot without having seen this photo.
+  const overriddenPhotos = supersededPhotos.filter(
+    (photo) =>
+      !isOnDrive(photo) ||
+      photos.some(({ slot, version }) => slot === photo.slot && version === photo.version),
+  );
   const isUploaded = photos.length === SLOTS.length && photos.every(isOnDrive);
   return {
     ...merged,
@@ -45,11 +51,10 @@ export function mergeInspection({ remote, local, localAtRequest, now }: MergeInp
       ...merged.replacedFiles,
       ...supersededPhotos.map(({ slot, localPath }) => ({ slot, localPath })),
     ],
-    overriddenSlots: [
-      ...merged.overriddenSlots,
-      ...supersededPhotos.filter((photo) => !isOnDrive(photo)).map(({ slot }) => slot),
-    ],
+    overriddenSlots: [...merged.overriddenSlots, ...overriddenPhotos.map(({ slot }) => slot)],
     uploadedAt: isUploaded ? (merged.uploadedAt ?? new Date(now).toISOString()) : null,
+    // The queue no longer visits an uploaded inspection, and a retake must not inherit these.
+    ...(isUploaded && { transferDelay: null, isRetryRequested: false }),
   };
 }
 

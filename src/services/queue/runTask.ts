@@ -1,6 +1,6 @@
 import { getErrorCode } from '../../api/errors';
 import { addFailedAttempt, createServerHold, type Delay } from '../../domain/delay';
-import type { Photo } from '../../domain/inspection';
+import { findPhoto, type Photo } from '../../domain/inspection';
 import type { QueueTask, TransferTask } from '../../domain/queuePlan';
 import { sendRecord } from './sendRecord';
 import { type TransferOptions, transferPhoto } from './transferPhoto';
@@ -51,11 +51,18 @@ async function handleFailure(
       await saveDelay(dependencies, task, createServerHold(code, Date.now()));
       return 'finished';
     default: {
-      const { transferDelay } = task.kind === 'transfer' ? task.photo : task.inspection;
-      await saveDelay(dependencies, task, addFailedAttempt(transferDelay, Date.now()));
+      const delay = addFailedAttempt(getCurrentDelay(dependencies, task), Date.now());
+      await saveDelay(dependencies, task, delay);
       return code === 'photoSuperseded' || code === 'notFound' ? 'outdated' : 'finished';
     }
   }
+}
+
+/** Differs from the delay in `task` when Retry was pressed during the request. */
+function getCurrentDelay({ repository }: QueueDependencies, task: QueueTask): Delay | null {
+  const inspection = repository.getInspections().get(task.inspection.id);
+  const subject = task.kind === 'transfer' ? findPhoto(inspection, task.photo.slot) : inspection;
+  return subject?.transferDelay ?? null;
 }
 
 function saveDelay(

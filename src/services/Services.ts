@@ -48,6 +48,8 @@ export class Services {
       preferencesStore,
     });
     this.logSync = new LogSync(api, repository, cache, sessionStore);
+    // The background task needs this too, so that Wi-Fi-only stops its uploads.
+    device.network.subscribe((connection) => connectionStore.setState(connection));
   }
 
   /** Uses no network. Inspections load once; after a failure, the next call tries again. */
@@ -72,6 +74,8 @@ export class Services {
       isOnline && this.session.refreshAccount(),
       isOnline && this.logSync.pullChanges(),
     ]);
+    // The account or the changes may have given the queue more work.
+    await this.queue.waitUntilIdle();
     await this.repository.deleteExpiredData();
   }
 }

@@ -50,6 +50,10 @@ export class UploadQueue {
     this.backoff.cancelRetry();
     this.listInspections().forEach(({ id }) => this.staleInspectionIds.add(id));
     this.startDueTasks();
+    await this.waitUntilIdle();
+  }
+
+  async waitUntilIdle(): Promise<void> {
     while (this.activeTasks.size > 0) {
       await Promise.all([...this.activeTasks.values()].map((task) => task.completion));
     }

@@ -64,6 +64,8 @@ export class DevServer {
     } = this.options;
     // `--port` is always the API's port, and the fakes listen on the next one.
     const apiPort = component === 'fakes' ? port - 1 : port;
+    // The fakes print every mail, which a caller reads from the mailbox instead.
+    const stdout = component === 'fakes' ? 'ignore' : 'inherit';
     const child = spawn(
       path.join(SERVER_DIRECTORY, 'target', profile, 'rakurs-dev'),
       [
@@ -75,7 +77,8 @@ export class DevServer {
       { env: { ...process.env, ...environment }, stdio: ['ignore', stdout, 'inherit'] },
     );
     const killChild = (): void => void child.kill('SIGKILL');
-    process.on('exit', killChild);
+    // First, so that a caller's own exit handler can delete the process's files.
+    process.prependListener('exit', killChild);
     child.on('exit', () => {
       process.off('exit', killChild);
       this.child = null;

@@ -70,6 +70,8 @@ pub trait DriveApi: Sync {
     /// Returns the consent page's parameters beyond those of OAuth 2.0 and PKCE.
     fn list_consent_parameters(&self, station_id: Uuid) -> Vec<(&'static str, String)>;
 
+    fn get_base_url<'a>(&self, config: &'a CloudConfig) -> &'a Url;
+
     fn authorize_request(&self, request: RequestBuilder, access_token: &str) -> RequestBuilder;
 
     fn classify_error(&self, status: StatusCode, body: &Value) -> CloudError;

@@ -1,13 +1,14 @@
-use reqwest::{RequestBuilder, Response};
+use reqwest::{Method, RequestBuilder, Response};
 use serde::de::DeserializeOwned;
 use tokio::sync::Mutex;
 use uuid::Uuid;
 
+use super::CloudProvider;
 use super::encryption::decrypt_secret;
 use super::error::{CloudResult, ErrorKind};
 use super::link::{Link, record_rejection};
 use super::refresh::refresh_link;
-use super::transport::Transport;
+use super::transport::{Transport, build_url};
 use crate::state::AppState;
 
 /// Authorizes the concurrent requests of one call to a drive.
@@ -16,6 +17,7 @@ pub struct Session<'a> {
     pub station_id: Uuid,
     pub account_key: String,
     pub transport: Transport<'a>,
+    provider: CloudProvider,
     /// Holds the error of a failed refresh, so that the other requests do not repeat it.
     link: Mutex<CloudResult<Link>>,
 }
@@ -27,8 +29,20 @@ impl<'a> Session<'a> {
             station_id: link.station_id,
             account_key: link.account_key.clone(),
             transport: Transport::new(&state.config.cloud, link.provider),
+            provider: link.provider,
             link: Mutex::new(Ok(link)),
         }
+    }
+
+    pub fn build_request(
+        &self,
+        method: Method,
+        segments: &[&str],
+        parameters: &[(&str, &str)],
+    ) -> RequestBuilder {
+        let base_url = self.provider.api().get_base_url(&self.state.config.cloud);
+        let url = build_url(base_url, segments, parameters);
+        self.state.http_client.request(method, url)
     }
 
     pub async fn fetch_json<T: DeserializeOwned>(&self, request: RequestBuilder) -> CloudResult<T> {

@@ -1,8 +1,8 @@
 use reqwest::Method;
 
+use super::DIRECTORY_MIME_TYPE;
 use super::metadata::{METADATA_FIELDS, Metadata, create_item, describe_new_item, fetch_metadata};
 use super::reservations::IdAllocator;
-use super::{DIRECTORY_MIME_TYPE, build_request};
 use crate::cloud::error::CloudResult;
 use crate::cloud::items::{Item, ItemState, find_item};
 use crate::cloud::session::Session;
@@ -64,13 +64,9 @@ async fn create_directory(
     directory: &Item,
 ) -> CloudResult<Metadata> {
     if directory.state == ItemState::Reserved {
-        let request = build_request(
-            session,
-            Method::POST,
-            &["drive", "v3", "files"],
-            &[METADATA_FIELDS],
-        )
-        .json(&describe_new_item(directory, DIRECTORY_MIME_TYPE));
+        let request = session
+            .build_request(Method::POST, &["drive", "v3", "files"], &[METADATA_FIELDS])
+            .json(&describe_new_item(directory, DIRECTORY_MIME_TYPE));
         if let Some(metadata) = create_item(session, parent, directory, request).await? {
             return Ok(metadata);
         }

@@ -3,11 +3,11 @@ use reqwest::header::CONTENT_TYPE;
 use reqwest::{Method, RequestBuilder};
 use uuid::Uuid;
 
+use super::PHOTO_MIME_TYPE;
 use super::metadata::{
     METADATA_FIELDS, Metadata, create_item, describe_new_item, fetch_metadata, record_loss,
 };
 use super::reservations::IdAllocator;
-use super::{PHOTO_MIME_TYPE, build_request};
 use crate::cloud::FileUpload;
 use crate::cloud::backoff::Backoff;
 use crate::cloud::error::{CloudError, CloudResult};
@@ -54,17 +54,17 @@ fn build_creation_request(session: &Session<'_>, item: &Item, file: &FileUpload)
     );
     let suffix = format!("\r\n--{boundary}--");
     let parameters = [("uploadType", "multipart"), METADATA_FIELDS];
-    build_request(
-        session,
-        Method::POST,
-        &["upload", "drive", "v3", "files"],
-        &parameters,
-    )
-    .header(
-        CONTENT_TYPE,
-        format!("multipart/related; boundary={boundary}"),
-    )
-    .body([prefix.as_bytes(), &file.bytes, suffix.as_bytes()].concat())
+    session
+        .build_request(
+            Method::POST,
+            &["upload", "drive", "v3", "files"],
+            &parameters,
+        )
+        .header(
+            CONTENT_TYPE,
+            format!("multipart/related; boundary={boundary}"),
+        )
+        .body([prefix.as_bytes(), &file.bytes, suffix.as_bytes()].concat())
 }
 
 async fn overwrite_file(
@@ -80,7 +80,8 @@ async fn overwrite_file(
     let write_id = record_pending_write(session, &item.remote_id, md5, None).await?;
     let segments = ["upload", "drive", "v3", "files", &item.remote_id];
     let parameters = [("uploadType", "media"), METADATA_FIELDS];
-    let request = build_request(session, Method::PATCH, &segments, &parameters)
+    let request = session
+        .build_request(Method::PATCH, &segments, &parameters)
         .header(CONTENT_TYPE, PHOTO_MIME_TYPE)
         .body(file.bytes.clone());
     let result = session.fetch_json(request).await;

@@ -4,7 +4,6 @@ use reqwest::{Method, RequestBuilder};
 use serde::Deserialize;
 use serde_json::{Value, json};
 
-use super::build_request;
 use crate::cloud::error::{CloudError, CloudResult, ErrorKind};
 use crate::cloud::items::{Item, ItemState, set_item_state};
 use crate::cloud::session::Session;
@@ -47,7 +46,7 @@ pub async fn create_item(
 /// Fails for a trashed item: a write to it would succeed, and be purged with the trash.
 pub async fn fetch_metadata(session: &Session<'_>, item: &Item) -> CloudResult<Metadata> {
     let segments = ["drive", "v3", "files", &item.remote_id];
-    let request = build_request(session, Method::GET, &segments, &[METADATA_FIELDS]);
+    let request = session.build_request(Method::GET, &segments, &[METADATA_FIELDS]);
     let result = match session.fetch_json(request).await {
         Ok(Metadata { trashed: true, .. }) => Err(CloudError::new(
             ErrorKind::Unusable,

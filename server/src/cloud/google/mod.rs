@@ -70,6 +70,10 @@ impl DriveApi for GoogleDrive {
         ]
     }
 
+    fn get_base_url<'a>(&self, config: &'a CloudConfig) -> &'a Url {
+        &config.google_api_url
+    }
+
     fn authorize_request(&self, request: RequestBuilder, access_token: &str) -> RequestBuilder {
         request.bearer_auth(access_token)
     }
@@ -124,21 +128,7 @@ impl DriveApi for GoogleDrive {
 
     async fn download_file(&self, session: &Session<'_>, remote_id: &str) -> CloudResult<Response> {
         let segments = ["drive", "v3", "files", remote_id];
-        let request = build_request(session, Method::GET, &segments, &[("alt", "media")]);
+        let request = session.build_request(Method::GET, &segments, &[("alt", "media")]);
         session.send_request(request).await
     }
-}
-
-fn build_request(
-    session: &Session<'_>,
-    method: Method,
-    segments: &[&str],
-    parameters: &[(&str, &str)],
-) -> RequestBuilder {
-    let url = build_url(
-        &session.state.config.cloud.google_api_url,
-        segments,
-        parameters,
-    );
-    session.state.http_client.request(method, url)
 }

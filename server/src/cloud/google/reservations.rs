@@ -4,7 +4,6 @@ use reqwest::Method;
 use serde::Deserialize;
 use tokio::sync::{Mutex, MutexGuard};
 
-use super::build_request;
 use crate::cloud::error::{CloudError, CloudResult};
 use crate::cloud::items::{Item, ItemState, find_item, save_item};
 use crate::cloud::session::Session;
@@ -90,7 +89,9 @@ impl<'a> IdAllocator<'a> {
                 ("space", "drive"),
                 ("type", "files"),
             ];
-            let request = build_request(self.session, Method::GET, &segments, &parameters);
+            let request = self
+                .session
+                .build_request(Method::GET, &segments, &parameters);
             *unused_ids = self.session.fetch_json::<GeneratedIds>(request).await?.ids;
         }
         Ok(unused_ids)
@@ -114,12 +115,9 @@ impl<'a> IdAllocator<'a> {
                 ("fields", "nextPageToken,files(id,name)"),
             ];
             parameters.extend(page_token.as_deref().map(|token| ("pageToken", token)));
-            let request = build_request(
-                self.session,
-                Method::GET,
-                &["drive", "v3", "files"],
-                &parameters,
-            );
+            let request =
+                self.session
+                    .build_request(Method::GET, &["drive", "v3", "files"], &parameters);
             let page: SearchPage = self.session.fetch_json(request).await?;
             // The query ignores case, and even an empty page can have a successor.
             let exact_match = page.files.into_iter().find(|file| file.name == name);

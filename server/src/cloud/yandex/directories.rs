@@ -1,6 +1,5 @@
 use reqwest::Method;
 
-use super::build_request;
 use crate::cloud::error::{CloudResult, ErrorKind};
 use crate::cloud::items::{Item, ItemState, find_item, save_item, set_item_state};
 use crate::cloud::session::Session;
@@ -29,7 +28,7 @@ async fn create_directory(
     name: &str,
 ) -> CloudResult<Item> {
     let path = format!("{parent_path}/{name}");
-    let request = build_request(session, Method::PUT, &["resources"], &[("path", &path)]);
+    let request = session.build_request(Method::PUT, &["resources"], &[("path", &path)]);
     if let Err(error) = session.send_request(request).await
         && error.kind != ErrorKind::AlreadyExists
     {

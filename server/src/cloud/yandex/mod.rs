@@ -63,6 +63,10 @@ impl DriveApi for YandexDisk {
         ]
     }
 
+    fn get_base_url<'a>(&self, config: &'a CloudConfig) -> &'a Url {
+        &config.yandex_api_url
+    }
+
     fn authorize_request(&self, request: RequestBuilder, access_token: &str) -> RequestBuilder {
         request
             .header(AUTHORIZATION, format!("OAuth {access_token}"))
@@ -109,8 +113,7 @@ impl DriveApi for YandexDisk {
     }
 
     async fn download_file(&self, session: &Session<'_>, remote_id: &str) -> CloudResult<Response> {
-        let request = build_request(
-            session,
+        let request = session.build_request(
             Method::GET,
             &["resources", "download"],
             &[("path", remote_id)],
@@ -122,18 +125,4 @@ impl DriveApi for YandexDisk {
             .send_request(request, errors::classify_transfer_error)
             .await
     }
-}
-
-fn build_request(
-    session: &Session<'_>,
-    method: Method,
-    segments: &[&str],
-    parameters: &[(&str, &str)],
-) -> RequestBuilder {
-    let url = build_url(
-        &session.state.config.cloud.yandex_api_url,
-        segments,
-        parameters,
-    );
-    session.state.http_client.request(method, url)
 }

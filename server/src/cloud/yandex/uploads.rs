@@ -2,7 +2,6 @@ use reqwest::{Method, StatusCode};
 use serde::Deserialize;
 use url::Url;
 
-use super::build_request;
 use super::errors::classify_transfer_error;
 use crate::cloud::FileUpload;
 use crate::cloud::backoff::Backoff;
@@ -73,7 +72,7 @@ async fn resolve_pending_writes(
 
 async fn send_content(session: &Session<'_>, path: &str, file: &FileUpload) -> CloudResult<()> {
     let parameters = [("path", path), ("overwrite", "true")];
-    let request = build_request(session, Method::GET, &["resources", "upload"], &parameters);
+    let request = session.build_request(Method::GET, &["resources", "upload"], &parameters);
     let link: UploadLink = session.fetch_json(request).await?;
 
     let write_id =
@@ -123,7 +122,7 @@ async fn fetch_operation_status(
     session: &Session<'_>,
     operation_id: &str,
 ) -> CloudResult<OperationStatus> {
-    let request = build_request(session, Method::GET, &["operations", operation_id], &[]);
+    let request = session.build_request(Method::GET, &["operations", operation_id], &[]);
     match session.fetch_json::<Operation>(request).await {
         Ok(operation) => Ok(operation.status),
         // Just after an upload, a 404 or a 500 proves nothing.

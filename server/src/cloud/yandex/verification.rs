@@ -3,7 +3,6 @@
 use reqwest::Method;
 use serde::Deserialize;
 
-use super::build_request;
 use crate::cloud::backoff::Backoff;
 use crate::cloud::error::{CloudError, CloudResult, ErrorKind};
 use crate::cloud::provider::WriteOutcome;
@@ -99,7 +98,7 @@ async fn fetch_listing(session: &Session<'_>, directory: &str) -> CloudResult<Li
         ("limit", LISTING_LIMIT),
         ("fields", LISTING_FIELDS),
     ];
-    let request = build_request(session, Method::GET, &["resources"], &parameters);
+    let request = session.build_request(Method::GET, &["resources"], &parameters);
     session.fetch_json(request).await
 }
 

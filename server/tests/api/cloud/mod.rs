@@ -17,6 +17,7 @@ macro_rules! test_each_provider {
     )+};
 }
 
+mod capacity;
 mod classification;
 mod contract;
 mod fakes;

@@ -8,7 +8,7 @@ export const cloud = {
   introduction: {
     title: 'Where should photos go?',
     message: 'Link the station’s drive, and each inspection lands in its own folder.',
-    privacy: 'Rakurs sees only the files it creates',
+    privacy: 'Rakurs sees only its own files',
     skipping: 'Link later if you like: photos will wait',
   },
   noProviders: {

@@ -40,12 +40,7 @@ pub(super) async fn record_attempt(
         .iter()
         .all(|state| matches!(state, PhotoState::Delivered | PhotoState::Archived));
     if is_complete {
-        sqlx::query!(
-            "UPDATE photos SET state = 'archived' WHERE inspection_id = $1",
-            job.inspection_id
-        )
-        .execute(&mut *transaction)
-        .await?;
+        archive_photos(&mut transaction, job).await?;
     }
     let schedule = match &attempt.error {
         Some(error) if !lease.is_requeued => Schedule::after_failure(error, lease.attempt_count),
@@ -66,6 +61,8 @@ pub(super) async fn finish_job(pool: &PgPool, job: &Job) -> sqlx::Result<()> {
     let mut transaction = pool.begin().await?;
     lock_station(&mut transaction, job.station_id).await?;
     if is_archived(&mut *transaction, job).await? {
+        // A losing retake that arrived after the winner would count towards the storage limit.
+        archive_photos(&mut transaction, job).await?;
         sqlx::query!(
             "DELETE FROM delivery_jobs WHERE inspection_id = $1 AND lease_id = $2",
             job.inspection_id,
@@ -94,6 +91,16 @@ async fn list_photo_states(
     )
     .fetch_all(executor)
     .await
+}
+
+async fn archive_photos(transaction: &mut PgConnection, job: &Job) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE photos SET state = 'archived' WHERE inspection_id = $1 AND state <> 'archived'",
+        job.inspection_id
+    )
+    .execute(transaction)
+    .await?;
+    Ok(())
 }
 
 async fn record_confirmations(

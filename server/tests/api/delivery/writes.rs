@@ -1,7 +1,7 @@
 use rakurs_server::cloud::CloudProvider::Yandex;
 
 use super::{PROVIDERS, start_with_drive};
-use crate::support::{TestInspection, wait_until};
+use crate::support::{TestInspection, TestPhoto, wait_until};
 
 #[tokio::test]
 async fn accepted_inspection_reaches_the_drive() {
@@ -87,6 +87,27 @@ async fn retake_during_the_write_of_version_1_ends_with_version_2() {
         inspection.wait_until_archived().await;
         inspection.assert_on_drive(&account, "Inspections");
     }
+}
+
+#[tokio::test]
+async fn late_losing_retake_stops_counting_towards_the_storage_limit() {
+    let (app, client, _account) = start_with_drive(Yandex).await;
+    let mut inspection = TestInspection::create_accepted(&client).await;
+    let mut offline_copy = inspection.clone();
+    inspection.retake_photo(5).await;
+    inspection.retake_photo(5).await;
+    inspection.wait_until_archived().await;
+
+    offline_copy.photos[5] = TestPhoto::new(5, 2);
+    offline_copy.put_record().await.expect_success();
+
+    wait_until("every version is archived", async || {
+        sqlx::query_scalar("SELECT bool_and(state = 'archived') FROM photos")
+            .fetch_one(&app.state.pool)
+            .await
+            .unwrap()
+    })
+    .await;
 }
 
 #[tokio::test]

@@ -19,8 +19,6 @@ export interface DevServerOptions {
   arguments?: string[];
   /** Server settings, such as `DATABASE_POOL_SIZE` or `RUST_LOG`. */
   environment?: Record<string, string>;
-  /** The API prints its log there, and the fakes every mail. */
-  stdout?: 'inherit' | 'ignore';
 }
 
 export function buildDevServer(profile: BuildProfile): void {
@@ -54,14 +52,7 @@ export class DevServer {
 
   /** Resolves when the process answers requests. */
   async start(): Promise<void> {
-    const {
-      profile,
-      component,
-      port,
-      dataDirectory,
-      environment,
-      stdout = 'inherit',
-    } = this.options;
+    const { profile, component, port, dataDirectory, environment } = this.options;
     // `--port` is always the API's port, and the fakes listen on the next one.
     const apiPort = component === 'fakes' ? port - 1 : port;
     // The fakes print every mail, which a caller reads from the mailbox instead.

@@ -77,7 +77,7 @@ test('shows a saved root directory', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Техосмотр')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Техосмотр/ })).toBeOnTheScreen();
 });
 
 test('keeps a refused root directory in the field, beside the cause', async () => {

@@ -1,6 +1,43 @@
-import { expect, getVisibleText, openApp, test } from './support/app';
+import { expect, getVisibleText, openApp, openTab, tapButton, test } from './support/app';
 import { openBrowserPage, setGatewayState, startPayment } from './support/payments';
-import { createAdministrator, executeSql } from './support/server';
+import { createAdministrator, executeSql, setTrialDaysLeft } from './support/server';
+
+test('acceptance 8: after the trial, "New inspection" asks to renew and the log stays viewable', async ({
+  page,
+}) => {
+  const login = await createAdministrator();
+  await openApp(page, { login });
+  await expect(getVisibleText(page, 'No inspections yet')).toBeVisible();
+  await page.evaluate(() =>
+    window.rakurs.services.editor.startInspection({ plate: 'А123ВС 77', note: null }),
+  );
+  setTrialDaysLeft(login, 0);
+  await page.reload();
+  await expect(getVisibleText(page, 'Read-only mode')).toBeVisible();
+
+  await tapButton(page, 'New inspection');
+
+  await expect(getVisibleText(page, 'Renew to start an inspection')).toBeVisible();
+  await tapButton(page, 'Not now');
+  await expect(getVisibleText(page, 'In progress')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
+test('paying from the Renew prompt allows new inspections again', async ({ page }) => {
+  const login = await createAdministrator();
+  setTrialDaysLeft(login, -1);
+  await openApp(page, { login });
+  await expect(getVisibleText(page, 'Read-only mode')).toBeVisible();
+  await tapButton(page, 'New inspection');
+  await tapButton(page, 'Renew');
+
+  await setGatewayState(await startPayment(page), { status: 'paid' });
+  await expect(getVisibleText(page, 'Subscription active')).toBeVisible();
+
+  await openTab(page, 'Log');
+  await tapButton(page, 'New inspection');
+  await expect(page.getByRole('button', { name: 'Start', exact: true })).toBeVisible();
+});
 
 test('acceptance 9: a monthly SBP payment shows as paid, adds a month and has a receipt', async ({
   page,

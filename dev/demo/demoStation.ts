@@ -16,6 +16,7 @@ import {
   REJECTED_PLATE,
 } from './demoData';
 
+const DEMO_REGISTRY_NO = '07731';
 /** Below the server's timeout of 60 s for a drive request. */
 const UPLOAD_DELAY_MS = 45_000;
 
@@ -24,16 +25,22 @@ interface DemoTeam {
   expert: Login;
 }
 
+async function signInWithoutStation(urls: DevServerUrls): Promise<Login> {
+  const login = await signIn(urls, DEMO_ADMINISTRATOR_EMAIL);
+  const { station } = login.account;
+  if (!station) return login;
+  if (station.registryNo !== DEMO_REGISTRY_NO) {
+    throw new Error(`${DEMO_ADMINISTRATOR_EMAIL} belongs to another station, "${station.name}"`);
+  }
+  await login.client.POST('/account/deletion', { body: { stationName: station.name } });
+  return signIn(urls, DEMO_ADMINISTRATOR_EMAIL);
+}
+
 /** Creates the linked demo station without inspections. It replaces an earlier demo station. */
 export async function createDemoStation(urls: DevServerUrls): Promise<DemoTeam> {
-  let login = await signIn(urls, DEMO_ADMINISTRATOR_EMAIL);
-  if (login.account.station) {
-    await login.client.POST('/account/deletion', {
-      body: { stationName: login.account.station.name },
-    });
-    login = await signIn(urls, DEMO_ADMINISTRATOR_EMAIL);
-  }
-  const administrator = await createStation(login);
+  const administrator = await createStation(await signInWithoutStation(urls), {
+    registryNo: DEMO_REGISTRY_NO,
+  });
   const expert = await joinStation(await signIn(urls, DEMO_EXPERT_EMAIL), administrator);
 
   const drive = new FakeDriveAccount(urls, 'yandex', 'pto-severny');

@@ -20,7 +20,7 @@ export async function seedDemoStation(options: LaunchOptions): Promise<void> {
   const response = await fetch(`${options.apiUrl}/account`, {
     headers: { Authorization: `Bearer ${token}` },
   });
-  if (response.ok) return;
+  if (response.status !== 401) return;
 
   await assertNoRealStations(options.databaseUrl);
   const team = await createDemoStation(options);

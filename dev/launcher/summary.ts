@@ -7,7 +7,7 @@ const TEST_LOGINS = `Test logins:
   ${DEMO_EXPERT_EMAIL}   its expert
   any other address    a new user
 
-${REJECTED_PLATE} fails on purpose: clear the faults on the fake Yandex Disk's page, then tap Retry.`;
+${REJECTED_PLATE} fails on purpose: press "Clear faults" on the fake Yandex Disk, then Retry.`;
 
 export function formatSummary(
   { port, previewUrl, apiUrl, fakesUrl, lanHost }: LaunchOptions,

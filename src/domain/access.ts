@@ -2,6 +2,8 @@ import type { Station } from '../api/types';
 
 const DAY_MS = 24 * 60 * 60_000;
 export const TRIAL_DAY_COUNT = 30;
+/** In the last days of a period, the app reminds the user to renew. */
+export const REMINDER_DAY_COUNT = 7;
 
 export interface AccessPeriod {
   /** With `ended`, the app is read-only. */

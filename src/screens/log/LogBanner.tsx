@@ -5,14 +5,13 @@ import { DELAY_ICONS, DelayNotice } from '../../components/inspection/DelayNotic
 import { getCardRoute } from '../../components/inspection/routes';
 import { Notice } from '../../components/ui';
 import { useMembership } from '../../contexts/MembershipContext';
+import { REMINDER_DAY_COUNT } from '../../domain/access';
 import { createIndefiniteDelay } from '../../domain/delay';
 import { useAccessPeriod } from '../../hooks/useAccessPeriod';
 import { useStationInspections } from '../../hooks/useInspections';
 import { useQueueConditions } from '../../hooks/useQueueConditions';
 import { useUnsentPhotoCount } from '../../hooks/useUnsentPhotoCount';
 import { useTranslation } from '../../i18n';
-
-const REMINDER_DAY_COUNT = 7;
 
 /** The Log's one banner slot, which shows the most urgent message. */
 export function LogBanner(): ReactElement | null {

@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Card, Column, Row, Text } from '../../components/ui';
 import { useMembership } from '../../contexts/MembershipContext';
-import type { AccessPeriod } from '../../domain/access';
+import { type AccessPeriod, REMINDER_DAY_COUNT } from '../../domain/access';
 import { toStationTime } from '../../domain/stationTime';
 import { useAccessPeriod } from '../../hooks/useAccessPeriod';
 import { useTranslation } from '../../i18n';
 import { type Tone, TONE_COLORS } from '../../theme';
 import { DaysLeftRing } from './DaysLeftRing';
 import { useDateFormatter } from './useDateFormatter';
-
-const REMINDER_DAY_COUNT = 7;
 
 function getTone({ kind, daysLeft }: AccessPeriod): Tone {
   if (kind === 'ended') return 'danger';

@@ -31,6 +31,7 @@
     {% endif %}
     <button data-action="expire-tokens">Expire tokens</button>
     <button data-action="revoke-tokens">Revoke tokens</button>
+    <button>Clear faults</button>
   </div>
   <p class="label">Fail requests with</p>
   <div class="row">

@@ -11,7 +11,7 @@ test('the demo station shows every status', async ({ page }) => {
   await openApp(page, { login: team.administrator });
 
   const findRows = (status: string) =>
-    page.getByRole('button').filter({ hasText: /\d\/8/ }).filter({ hasText: status });
+    page.getByRole('button', { name: /^Plate/ }).filter({ hasText: status });
   await expect(findRows('Draft')).toHaveCount(2);
   for (const status of ['Uploading', 'Waiting', 'Uploaded', 'Error']) {
     await expect(findRows(status), status).toHaveCount(1);

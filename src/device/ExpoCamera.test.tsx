@@ -1,0 +1,59 @@
+import { render } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { createRef } from 'react';
+
+import { ExpoCamera } from './ExpoCamera';
+import type { CameraHandle } from './types';
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+async function takePicture(width = 4000, height = 3000) {
+  const picture = { width, height, release: jest.fn() };
+  const rendered = { saveAsync: jest.fn(), release: jest.fn() };
+  const context = { resize: jest.fn(), renderAsync: async () => rendered, release: jest.fn() };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
+  const takePictureAsync = jest
+    .spyOn(CameraView.prototype, 'takePictureAsync')
+    .mockResolvedValue(picture as never);
+  const ref = createRef<CameraHandle>();
+  render(<ExpoCamera ref={ref} isTorchOn={false} onReady={jest.fn()} onError={jest.fn()} />);
+  return { image: await ref.current!.takePicture(), picture, context, rendered, takePictureAsync };
+}
+
+test('the capture has none of the options that leave pixels unrotated', async () => {
+  const { takePictureAsync } = await takePicture();
+
+  expect(takePictureAsync).toHaveBeenLastCalledWith({ pictureRef: true, quality: 1 });
+});
+
+test.each([
+  [4000, 3000, [{ width: 1920 }]],
+  [3000, 4000, [{ height: 1920 }]],
+  [1600, 1200, []],
+])('a %d×%d picture is resized with %j', async (width, height, expected) => {
+  const { context } = await takePicture(width, height);
+
+  expect(context.resize.mock.calls.flat()).toEqual(expected);
+});
+
+test('the full-size bitmap is released before encoding', async () => {
+  const { picture, context } = await takePicture();
+
+  expect(picture.release).toHaveBeenCalled();
+  expect(context.release).toHaveBeenCalled();
+});
+
+test('encoding returns the bytes and leaves no cache file', async () => {
+  const { image, rendered } = await takePicture();
+  const cacheFile = new File(Paths.cache, 'encoded.jpg');
+  cacheFile.write(Uint8Array.of(1, 2));
+  rendered.saveAsync.mockResolvedValue({ uri: cacheFile.uri });
+
+  expect(await image.encodeJpeg(0.8)).toEqual(Uint8Array.of(1, 2));
+  expect(cacheFile.exists).toBe(false);
+});

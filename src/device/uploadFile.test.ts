@@ -1,0 +1,42 @@
+import { File, Paths, type UploadOptions } from 'expo-file-system';
+
+import { fileStore } from './fileStore';
+import { uploadFile } from './uploadFile';
+
+async function sendUpload(path: string, offset: number) {
+  const sent: { bytes: number[]; options?: UploadOptions }[] = [];
+  jest.spyOn(File.prototype, 'upload').mockImplementation(async function (
+    this: File,
+    _url,
+    options,
+  ) {
+    sent.push({ bytes: [...(await this.bytes())], options });
+    return { status: 204, body: '', headers: {} };
+  });
+  await fileStore.writeFile('photos/a.jpg', Uint8Array.of(1, 2, 3));
+  const { signal } = new AbortController();
+  await uploadFile({
+    url: 'https://api.example.com',
+    headers: {},
+    path,
+    offset,
+    signal,
+    onProgress: jest.fn(),
+  });
+  return sent;
+}
+
+test('a whole file goes through a foreground session', async () => {
+  expect(await sendUpload('photos/a.jpg', 0)).toMatchObject([
+    { bytes: [1, 2, 3], options: { sessionType: 'foreground' } },
+  ]);
+});
+
+test('a resumed upload sends only the remainder, and leaves no temporary file', async () => {
+  expect(await sendUpload('photos/a.jpg', 2)).toMatchObject([{ bytes: [3] }]);
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+test('a missing file is never handed to the native upload', async () => {
+  await expect(sendUpload('photos/missing.jpg', 0)).rejects.toThrow('File does not exist');
+});

@@ -52,6 +52,8 @@ export function SceneCamera({
         width: '100%',
         height: '100%',
         objectFit: 'contain',
+        // Continues the hall's ceiling and floor above and below the picture.
+        background: 'linear-gradient(#15171d, #565c66 22%, #5d646e 78%, #000)',
         filter: isTorchOn ? 'brightness(1.2)' : undefined,
       }}
     />

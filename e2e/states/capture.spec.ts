@@ -1,9 +1,16 @@
 import { setConditions, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
-import { expectText, openLinkedStation, shootPhotos, startInspection } from '../support/inspections';
+import {
+  expectText,
+  openLinkedStation,
+  shootPhotos,
+  startInspection,
+} from '../support/inspections';
 
 test('from the permission request to a working camera', async ({ page }) => {
-  await openLinkedStation(page, { conditions: { cameraPermission: 'undetermined', camera: 'broken' } });
+  await openLinkedStation(page, {
+    conditions: { cameraPermission: 'undetermined', camera: 'broken' },
+  });
   await startInspection(page, 'А123ВС 77');
   await expectText(page, 'Allow the camera');
   await captureState(page, 'capture', 'permission-request');
@@ -39,7 +46,7 @@ test('the entry phase', async ({ page }) => {
   await captureState(page, 'capture', 'third-slot');
 
   await page.getByRole('tab', { name: 'Entry, rear' }).click();
-  await expectText(page, /^Retake: the current photo stays/);
+  await expectText(page, 'A new photo replaces the current one');
   await captureState(page, 'capture', 'retake');
 
   await shootPhotos(page, 3);
@@ -67,7 +74,9 @@ test('saving', async ({ page }) => {
   await expectText(page, 'Could not save');
   await captureState(page, 'capture', 'save-failed');
 
-  await page.evaluate(() => void (window.rakurs.device.files.writeFile = () => new Promise(() => {})));
+  await page.evaluate(
+    () => void (window.rakurs.device.files.writeFile = () => new Promise(() => {})),
+  );
   await tapButton(page, 'Take photo');
   await expectText(page, 'Saving…');
   await captureState(page, 'capture', 'saving');

@@ -24,12 +24,14 @@ test('typing a plate', async ({ page }) => {
   await captureState(page, 'newInspection', 'filled');
 
   await tapButton(page, 'Back');
-  await expectText(page, 'Discard the note?');
+  await expectText(page, 'Leave without saving?');
   await captureState(page, 'newInspection', 'discard');
 });
 
 test('away from the station', async ({ page }) => {
-  await openLinkedStation(page, { conditions: { fix: { lat: 55.9, lon: 37.545, accuracyMeters: 20 } } });
+  await openLinkedStation(page, {
+    conditions: { fix: { lat: 55.9, lon: 37.545, accuracyMeters: 20 } },
+  });
   await tapButton(page, 'New inspection');
 
   await expectText(page, 'You seem to be away from the station');

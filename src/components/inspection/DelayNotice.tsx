@@ -67,7 +67,7 @@ export function DelayNotice({ delay, inspection }: DelayNoticeProps): ReactEleme
       tone={isFailure(delay) ? 'danger' : 'warning'}
       icon={DELAY_ICONS[reason]}
       title={t.inspection.delays[reason].title}
-      message={sentences.filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join('\n')}
       action={getAction()}
     />
   );

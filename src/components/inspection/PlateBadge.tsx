@@ -21,7 +21,7 @@ export function PlateBadge({ plate, size = 'medium' }: PlateBadgeProps): ReactEl
   const fieldPadding = { paddingHorizontal: height * 0.17 };
   // On a Russian plate, the digits are taller than the letters.
   const characterGroups = russianPlate?.number.match(/\d+|\D+/g)?.map((group, index) => (
-    <Text key={index} style={/\D/.test(group) && { fontSize: height * 0.56 }}>
+    <Text key={index} style={/\D/.test(group) && { fontSize: height * 0.6 }}>
       {group}
     </Text>
   ));

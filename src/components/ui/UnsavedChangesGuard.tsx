@@ -10,7 +10,11 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   const t = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => {
+    // A screen replaces itself only after it has saved.
+    if (data.action.type === 'REPLACE') navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
 
   function handleConfirm(): void {
     setBlockedAction(null);

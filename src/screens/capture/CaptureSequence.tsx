@@ -19,7 +19,6 @@ export function CaptureSequence({ inspection, slot }: CaptureSequenceProps): Rea
   const t = useTranslation();
   const [view, setView] = useState<'camera' | 'cameraError' | 'entryComplete'>('camera');
   const [isOpenedForRetake] = useState(findPhoto(inspection, slot) !== undefined);
-  const nextSlot = SLOTS.find((other) => other !== slot && !findPhoto(inspection, other));
 
   function openSlot(newSlot: Slot): void {
     router.setParams({ slot: newSlot });
@@ -28,6 +27,7 @@ export function CaptureSequence({ inspection, slot }: CaptureSequenceProps): Rea
 
   // `inspection` is the value from before Keep here, so the exit is still locked after the last entry photo.
   function handleKept(): void {
+    const nextSlot = SLOTS.find((other) => other !== slot && !findPhoto(inspection, other));
     if (!nextSlot || isOpenedForRetake) router.dismissTo(getCardRoute(inspection.id));
     else if (isSlotLocked(inspection, nextSlot)) setView('entryComplete');
     else openSlot(nextSlot);
@@ -59,7 +59,7 @@ export function CaptureSequence({ inspection, slot }: CaptureSequenceProps): Rea
             icon="camera-outline"
             variant="secondary"
             size="gloved"
-            onPress={() => openSlot(nextSlot!)}
+            onPress={() => openSlot('exit-1')}
           />
           <Button
             label={t.inspection.backToLog}

@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { VehicleOutline } from '../../components/artwork/VehicleOutline';
 import { OverlayLabel } from '../../components/inspection/OverlayLabel';
 import { Column, Text } from '../../components/ui';
 import { useDevice } from '../../contexts/AppContext';
@@ -10,6 +9,7 @@ import { getSlotSide, type Slot } from '../../domain/slots';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../i18n';
 import { mediaPalette, radii } from '../../theme';
+import { SlotGuide } from './SlotGuide';
 import type { ShutterState } from './useShutter';
 
 /** The sensor's 4:3 frame in an upright phone. iOS crops the photo to the shape of the preview. */
@@ -36,7 +36,6 @@ export function Viewfinder({
   return (
     <Column
       align="center"
-      justify="center"
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent: { layout } }) =>
         setWidth(Math.min(layout.width, layout.height * FRAME_ASPECT_RATIO))
@@ -46,9 +45,7 @@ export function Viewfinder({
         {children}
         {!isCameraReady && <OverlayLabel text={t.capture.cameraStarting} isBusy />}
         {isCameraReady && width > 0 && state.step === 'aiming' && (
-          <View style={styles.outline}>
-            <VehicleOutline side={getSlotSide(slot)} width={width} color={mediaPalette.onFill} />
-          </View>
+          <SlotGuide side={getSlotSide(slot)} width={width} />
         )}
         {state.step === 'countdown' && (
           <Column align="center" justify="center" style={styles.countdown}>
@@ -84,7 +81,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: mediaPalette.control,
   },
-  outline: { opacity: 0.6, pointerEvents: 'none' },
   countdown: {
     width: 144,
     height: 144,

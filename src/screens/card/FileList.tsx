@@ -42,7 +42,7 @@ export function FileList({ inspection }: { inspection: Inspection }): ReactEleme
         <Divider />
         <Column gap="xs">
           {photos.map((photo) => (
-            <Text key={photo.id} variant="caption" color="textSecondary" selectable isTabular>
+            <Text key={photo.id} variant="caption" color="textSecondary" selectable>
               {getFileName(inspection, photo)}
             </Text>
           ))}

@@ -5,7 +5,7 @@ import { DeviceWarnings } from '../../components/inspection/DeviceWarnings';
 import { DraftFields } from '../../components/inspection/DraftFields';
 import { getCaptureRoute, getCardRoute } from '../../components/inspection/routes';
 import { useLocalSave } from '../../components/inspection/useLocalSave';
-import { Button, Header, Notice, Screen, Text } from '../../components/ui';
+import { Button, Header, Notice, Screen, Text, UnsavedChangesGuard } from '../../components/ui';
 import { useServices } from '../../contexts/AppContext';
 import { useMembership } from '../../contexts/MembershipContext';
 import { isAwayFromStation } from '../../domain/distance';
@@ -17,7 +17,6 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useStationInspections } from '../../hooks/useInspections';
 import { useNow } from '../../hooks/useNow';
 import { useTranslation } from '../../i18n';
-import { DiscardGuard } from './DiscardGuard';
 import { useStationDistance } from './useStationDistance';
 
 export function NewInspectionScreen(): ReactElement {
@@ -82,7 +81,7 @@ export function NewInspectionScreen(): ReactElement {
       <Text variant="detail" color="textSecondary">
         {t.draft.automaticFields}
       </Text>
-      <DiscardGuard hasUnsavedText={form.details.note !== null} />
+      <UnsavedChangesGuard hasChanges={form.details.note !== null} />
     </Screen>
   );
 }

@@ -42,7 +42,6 @@ export function PhotoDetails({
             variant="detail"
             color={id === photo.id ? 'text' : 'textSecondary'}
             numberOfLines={1}
-            isTabular
           >
             {t.format.dayAndTime(toStationTime(takenAt, inspection.utcOffsetMinutes))} ·{' '}
             {authorEmail ?? t.card.deletedExpert}

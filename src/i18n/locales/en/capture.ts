@@ -9,7 +9,7 @@ export const capture = {
     'entry-1': 'For EAISTO, include one side and the expert',
     'exit-2': 'For EAISTO, include the other side and the expert',
   },
-  retakeHint: 'Retake: the current photo stays until you keep a new one',
+  retakeHint: 'A new photo replaces the current one',
   shutter: 'Take photo',
   cancelCountdown: 'Cancel the timer',
   torch: 'Torch',

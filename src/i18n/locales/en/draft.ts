@@ -1,6 +1,6 @@
 export const draft = {
   plate: 'Plate',
-  plateHint: 'Latin or Cyrillic letters, with or without spaces',
+  plateHint: 'In Latin or Cyrillic letters',
   plateErrors: {
     tooShort: 'Enter at least 4 characters',
     tooLong: 'Enter at most 12 characters',
@@ -19,10 +19,5 @@ export const draft = {
     title: 'You seem to be away from the station',
     message: (distance: string): string =>
       `It is about ${distance} away. Photos still carry the station’s coordinates.`,
-  },
-  discard: {
-    title: 'Discard the note?',
-    message: 'The plate and note that you typed will be lost.',
-    action: 'Discard',
   },
 };

@@ -2,7 +2,7 @@ import type { draft as english } from '../en/draft';
 
 export const draft: typeof english = {
   plate: 'Госномер',
-  plateHint: 'В любой раскладке, с пробелами или без',
+  plateHint: 'Русскими или латинскими буквами',
   plateErrors: {
     tooShort: 'Введите не меньше 4 знаков',
     tooLong: 'Введите не больше 12 знаков',
@@ -10,7 +10,7 @@ export const draft: typeof english = {
   },
   note: 'Заметка (необязательно)',
   notePlaceholder: 'Например, повторный осмотр',
-  automaticFields: 'Дата, время и координаты станции добавятся сами.',
+  automaticFields: 'Дата, время и координаты добавятся сами.',
   start: 'Начать',
   duplicate: {
     title: (time) => `Этот номер уже был сегодня в ${time}`,
@@ -21,10 +21,5 @@ export const draft: typeof english = {
     title: 'Похоже, вы не на станции',
     message: (distance) =>
       `До неё около ${distance}. В фото всё равно запишутся координаты станции.`,
-  },
-  discard: {
-    title: 'Выйти без сохранения?',
-    message: 'Введённые номер и заметка пропадут.',
-    action: 'Выйти',
   },
 };

@@ -91,7 +91,7 @@ export const inspection: typeof english = {
     },
   },
   attempts: (count, nextTime) =>
-    `${count} ${pluralizeRussian(count, 'неудачная попытка', 'неудачные попытки', 'неудачных попыток')}, следующая в ${nextTime}.`,
+    `${count} ${pluralizeRussian(count, 'неудачная попытка', 'неудачные попытки', 'неудачных попыток')}, следующая\u00a0в\u00a0${nextTime}.`,
   askAdministrator: 'Сообщите администратору.',
   setUpCloud: 'Настроить диск',
   renew: 'Продлить',

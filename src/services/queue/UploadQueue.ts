@@ -11,8 +11,10 @@ import { ReconnectBackoff } from '../ReconnectBackoff';
 import { runTask, type TaskOutcome } from './runTask';
 import type { QueueDependencies } from './types';
 
-/** Applies to uploads, and separately to small requests. */
-const MAX_CONCURRENT_TASK_COUNT = 3;
+/** Applies to uploads, and separately to small requests. Android queues a sixth request to a host. */
+const MAX_CONCURRENT_TASK_COUNT = 4;
+/** Each interrupted upload costs two more requests. With 1, a stalled photo would block the rest. */
+const MAX_UPLOAD_COUNT_AFTER_INTERRUPTION = 2;
 /** One broken connection is normal on a weak link, and not worth a message. */
 const UNREACHABLE_FAILURE_COUNT = 2;
 
@@ -36,6 +38,8 @@ export class UploadQueue {
   private readonly backoff = new ReconnectBackoff();
   private dueTimer?: ReturnType<typeof setTimeout>;
   private isStarted = false;
+  /** Whether an upload was interrupted since the queue was last idle. */
+  private wasInterrupted = false;
 
   constructor(private readonly dependencies: QueueDependencies) {
     const { repository, sessionStore, connectionStore, preferencesStore } = dependencies;
@@ -79,6 +83,7 @@ export class UploadQueue {
     inspections
       .flatMap((inspection) => planTasks(inspection, context))
       .forEach((task) => this.startTask(task));
+    if (this.activeTasks.size === 0) this.wasInterrupted = false;
 
     const nextDueMs = getNextDueMs(inspections, context.now);
     if (nextDueMs < Infinity) this.dueTimer = setTimeout(() => this.startDueTasks(), nextDueMs);
@@ -90,7 +95,11 @@ export class UploadQueue {
     const competingTasks = [...this.activeTasks.values()].filter(
       (active) => active.isUploading === isUploading,
     );
-    if (this.activeTasks.has(key) || competingTasks.length >= MAX_CONCURRENT_TASK_COUNT) return;
+    const maxTaskCount =
+      isUploading && this.wasInterrupted
+        ? MAX_UPLOAD_COUNT_AFTER_INTERRUPTION
+        : MAX_CONCURRENT_TASK_COUNT;
+    if (this.activeTasks.has(key) || competingTasks.length >= maxTaskCount) return;
 
     const controller = new AbortController();
     const completion = runTask(this.dependencies, task, {
@@ -98,6 +107,7 @@ export class UploadQueue {
       onProgress: (sentByteCount) => this.setProgress(key, sentByteCount),
       onUploadEnd: () => {
         this.activeTasks.get(key)!.isUploading = false;
+        this.wasInterrupted = true;
         this.startDueTasks();
       },
     }).then((outcome) => {

@@ -144,3 +144,25 @@ describe('when a queued file is missing', () => {
     expect(phone.getStatus(id)).toBe('uploaded');
   });
 });
+
+test('uploads four photos at once', async () => {
+  phone.deferResponses(UPLOAD_ROUTE);
+
+  await phone.setConnection('wifi');
+
+  expect(phone.server.uploads).toHaveLength(4);
+});
+
+test('uploads two photos at once after the link broke', async () => {
+  let requestCount = 0;
+  phone.routes[UPLOAD_ROUTE] = async (request) => {
+    requestCount += 1;
+    if (requestCount <= 4) throw new TypeError('Connection reset');
+    await phone.server.receiveBytes(request);
+    await new Promise(() => {});
+  };
+
+  await phone.setConnection('wifi');
+
+  expect(phone.server.uploads).toHaveLength(2);
+});

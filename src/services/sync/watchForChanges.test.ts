@@ -104,6 +104,16 @@ test('the return of the network runs the queue and opens a new socket', async ()
   expect(FakeWebSocket.instances.map(({ close }) => close.mock.calls.length)).toEqual([1, 0]);
 });
 
+test('makes no request between the loss of a working socket and the reconnection', async () => {
+  await receiveMessage('ready');
+  phone.requestLog.length = 0;
+
+  FakeWebSocket.getLatest().onclose!();
+  await phone.advanceTime();
+
+  expect(phone.requestLog).toEqual([]);
+});
+
 test('sign-out closes the socket', async () => {
   await phone.services.session.signOut();
 

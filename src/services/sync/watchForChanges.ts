@@ -9,6 +9,7 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
   const { session, connectionStore, logSync } = services;
   let connectionKey = '';
   let hasPullFailed = false;
+  let isSocketConnected = false;
   let closeSocket: (() => void) | undefined;
 
   async function pullChanges(): Promise<void> {
@@ -21,8 +22,9 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
     if (event === 'inspectionsChanged' || (event === 'heartbeat' && hasPullFailed))
       void pullChanges();
     // Where a network blocks WebSockets, each failed connection serves as a poll.
-    if (event === 'ready' || event === 'disconnected')
+    if (event === 'ready' || (event === 'disconnected' && !isSocketConnected))
       void Promise.allSettled([session.refreshAccount(), pullChanges()]);
+    isSocketConnected = event !== 'disconnected';
   }
 
   function reconnectIfChanged(): void {

@@ -12,7 +12,7 @@ const DATABASE_NAME = `rakurs_faults_${process.pid}`;
 const DATABASE_URL = getDatabaseUrl(DATABASE_NAME);
 const PSQL_FLAGS = ['--no-psqlrc', '--quiet', '--tuples-only', '--no-align', '--command'];
 const SERVER_SETTINGS = {
-  DATABASE_POOL_SIZE: '8',
+  DATABASE_POOL_SIZE: '5',
   DRIVE_TIMEOUT_SECONDS: '2',
   UPLOAD_IDLE_TIMEOUT_SECONDS: '7',
   RUST_LOG: process.env.RUST_LOG ?? 'off',

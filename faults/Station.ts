@@ -1,11 +1,12 @@
 import { FakeDriveAccount } from '../dev/fakeDrive';
 import { createStation, joinStation, type Login, signIn } from '../dev/logins';
 import { createMemoryDevice } from '../dev/memory/memoryDevice';
-import type { CloudProvider } from '../src/api/types';
+import type { Account, CloudProvider } from '../src/api/types';
 import { Session } from '../src/services/Session';
 import { computeSha256 } from './camera';
 import type { Cluster } from './Cluster';
 import type { FaultCounter } from './FaultCounter';
+import { startFaultyProxy } from './faultyProxy';
 import { Ledger } from './Ledger';
 import { Phone } from './Phone';
 import type { Random } from './Random';
@@ -31,11 +32,11 @@ export class Station {
     private readonly random: Random,
   ) {}
 
-  async register(provider: CloudProvider, proxyUrl: string): Promise<void> {
+  async register(provider: CloudProvider): Promise<void> {
     const administrator = await createStation(await this.signIn('admin'), { timeZone: TIME_ZONE });
     const expert = await joinStation(await this.signIn('expert'), administrator);
-    await this.addPhone(administrator, proxyUrl);
-    await this.addPhone(expert, proxyUrl);
+    await this.addPhone(administrator);
+    await this.addPhone(expert);
     this.chooseNewDrive(provider);
     await this.linkDriveIfNeeded();
   }
@@ -48,16 +49,27 @@ export class Station {
   /** Links a newly chosen account, or relinks when the administrator's phone asks for it. */
   async linkDriveIfNeeded(): Promise<void> {
     const drive = this.drives[0]!;
-    const cloudState = this.phones[0]!.getAccount()?.station?.cloudState;
-    if (drive === this.linkedDrive && cloudState !== 'relinkRequired') return;
-    this.linkedDrive = await drive.linkStation(await this.signIn('admin'));
+    const needsLink = (account: Account | null): boolean =>
+      drive !== this.linkedDrive || account?.station?.cloudState === 'relinkRequired';
+    if (!needsLink(this.phones[0]!.getAccount())) return;
+    // The phone may lag behind, and a needless relink would requeue a stuck job.
+    const login = await this.signIn('admin');
+    if (needsLink(login.account)) this.linkedDrive = await drive.linkStation(login);
   }
 
   private signIn(role: 'admin' | 'expert'): Promise<Login> {
     return signIn(this.cluster.getUrls(), `${role}-${this.name}@example.com`);
   }
 
-  private async addPhone({ token, account }: Login, proxyUrl: string): Promise<void> {
+  private async addPhone({ token, account }: Login): Promise<void> {
+    const name = `${this.name}/${account.user.role}`;
+    const random = this.random.createChild(name);
+    // A listener accepts one connection per turn of the event loop, too few to share under load.
+    const proxyUrl = await startFaultyProxy(
+      this.cluster,
+      this.faultCounter,
+      random.createChild('proxy'),
+    );
     const device = createMemoryDevice(proxyUrl);
     await new Session(device).signIn(token, account);
 
@@ -68,8 +80,6 @@ export class Station {
       if (photo) this.deletionChecks.push(checkDeletion(this, photo));
     };
 
-    const name = `${this.name}/${account.user.role}`;
-    const random = this.random.createChild(name);
     const phone = new Phone(name, device, this.faultCounter, random, (inspections) =>
       this.ledger.recordShownPhotos(inspections),
     );

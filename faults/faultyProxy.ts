@@ -22,11 +22,15 @@ export async function startFaultyProxy(
       if (isEndOfPhoto && faultCounter.drawFault('network.corruptByte', 0.02, random))
         chunk[chunk.length - 3]! ^= 0xff;
 
+      const isCut = faultCounter.drawFault('network.cut', 0.04, random);
+      if (!isCut && !faultCounter.drawFault('network.stall', 0.01, random)) {
+        server.write(chunk);
+        continue;
+      }
       const splitIndex = random.drawInteger(0, chunk.length - 1);
       server.write(chunk.subarray(0, splitIndex));
-      if (faultCounter.drawFault('network.cut', 0.04, random)) return;
-      if (faultCounter.drawFault('network.stall', 0.01, random))
-        await sleep(random.drawInteger(0, MAX_STALL_MS));
+      if (isCut) return;
+      await sleep(random.drawInteger(0, MAX_STALL_MS));
       server.write(chunk.subarray(splitIndex));
     }
   }

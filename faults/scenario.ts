@@ -4,7 +4,6 @@ import type { Cluster } from './Cluster';
 import { MAX_DRIVE_DELAY_MS } from './driveFaults';
 import { Expert } from './Expert';
 import { FaultCounter } from './FaultCounter';
-import { startFaultyProxy } from './faultyProxy';
 import type { Random } from './Random';
 import { injectScheduledFaults } from './scheduledFaults';
 import { skipDeliveryBackoffs } from './serverFaults';
@@ -14,7 +13,7 @@ import type { Violation } from './violations';
 
 /** One for each provider, and one that changes accounts. */
 const MIN_STATION_COUNT = 3;
-const INSPECTIONS_PER_STATION = 50;
+const INSPECTIONS_PER_STATION = 80;
 const POLL_INTERVAL_MS = 1000;
 /** Recovery ends when no inspection has finished for this long. */
 const RECOVERY_TIMEOUT_MS = 60_000;
@@ -25,13 +24,12 @@ export async function runScenario(
   inspectionCount: number,
 ): Promise<{ faultCounter: FaultCounter; violations: Violation[] }> {
   const faultCounter = new FaultCounter();
-  const proxyUrl = await startFaultyProxy(cluster, faultCounter, random.createChild('proxy'));
   const stations = Array.from(
     { length: Math.max(MIN_STATION_COUNT, inspectionCount / INSPECTIONS_PER_STATION) },
     (_, index) => new Station(`station-${index}`, cluster, faultCounter, random),
   );
   for (const [index, station] of stations.entries()) {
-    await station.register(index % 2 === 0 ? 'yandex' : 'google', proxyUrl);
+    await station.register(index % 2 === 0 ? 'yandex' : 'google');
   }
   // The phones' clocks run far ahead of the server's.
   await cluster.executeSql("UPDATE stations SET paid_until = now() + interval '100 years'");

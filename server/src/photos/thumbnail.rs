@@ -1,7 +1,9 @@
 use std::sync::LazyLock;
 
-use image::ImageFormat;
+use anyhow::Context;
 use image::codecs::jpeg::JpegEncoder;
+use image::{DynamicImage, GrayImage, RgbImage};
+use jpeg_decoder::{Decoder, PixelFormat};
 use tokio::io::AsyncWriteExt;
 use tokio::sync::Semaphore;
 use uuid::Uuid;
@@ -9,7 +11,7 @@ use uuid::Uuid;
 use super::PhotoFiles;
 use super::files::ignore_not_found;
 
-const MAX_SIDE_LENGTH: u32 = 480;
+const MAX_SIDE_LENGTH: u16 = 480;
 const JPEG_QUALITY: u8 = 75;
 
 /// Decoding dominates the server's CPU and memory, so it gets at most half of the cores.
@@ -48,13 +50,28 @@ pub(super) async fn load_or_create_thumbnail(
     Ok(thumbnail)
 }
 
-fn encode_thumbnail(original: &[u8]) -> image::ImageResult<Vec<u8>> {
-    let image = image::load_from_memory_with_format(original, ImageFormat::Jpeg)?;
+fn encode_thumbnail(original: &[u8]) -> anyhow::Result<Vec<u8>> {
+    let mut image = decode_downscaled(original)?;
+    if image.width().max(image.height()) > MAX_SIDE_LENGTH.into() {
+        image = image.thumbnail(MAX_SIDE_LENGTH.into(), MAX_SIDE_LENGTH.into());
+    }
     let mut bytes = Vec::new();
-    image
-        .thumbnail(MAX_SIDE_LENGTH, MAX_SIDE_LENGTH)
-        .write_with_encoder(JpegEncoder::new_with_quality(&mut bytes, JPEG_QUALITY))?;
+    image.write_with_encoder(JpegEncoder::new_with_quality(&mut bytes, JPEG_QUALITY))?;
     Ok(bytes)
+}
+
+/// Scales by 1/2, 1/4 or 1/8 while decoding, which the decoder of `image` cannot do. That is several
+/// times faster than resizing, and takes the app's 1920 pixels straight to `MAX_SIDE_LENGTH`.
+fn decode_downscaled(jpeg: &[u8]) -> anyhow::Result<DynamicImage> {
+    let mut decoder = Decoder::new(jpeg);
+    let (width, height) = decoder.scale(MAX_SIDE_LENGTH, MAX_SIDE_LENGTH)?;
+    let (width, height, pixels) = (width.into(), height.into(), decoder.decode()?);
+    let image = match decoder.info().map(|info| info.pixel_format) {
+        Some(PixelFormat::RGB24) => RgbImage::from_raw(width, height, pixels).map(Into::into),
+        Some(PixelFormat::L8) => GrayImage::from_raw(width, height, pixels).map(Into::into),
+        _ => None,
+    };
+    image.context("the pixel format is neither RGB nor 8-bit grayscale")
 }
 
 /// The temporary file is among the originals, where the orphan job deletes it after a crash.

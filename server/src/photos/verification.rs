@@ -1,16 +1,14 @@
 use std::fs::File;
-use std::io::Cursor;
 use std::path::{Path, PathBuf};
 
-use image::ImageDecoder;
-use image::codecs::jpeg::JpegDecoder;
+use jpeg_decoder::{Decoder, ImageInfo};
 use sha2::{Digest, Sha256};
 use tokio::sync::Semaphore;
 
 use super::files::ignore_not_found;
 use crate::http::{ApiResult, ErrorCode, Problem};
 
-const MAX_SIDE_LENGTH: u32 = 4096;
+const MAX_SIDE_LENGTH: u16 = 4096;
 
 /// Each verification holds a whole photo in memory.
 static VERIFICATION_PERMITS: Semaphore = Semaphore::const_new(32);
@@ -41,15 +39,14 @@ fn verify_content(bytes: &[u8], expected_sha256: &str) -> ApiResult<()> {
             format!("sha256 is {actual_sha256}, expected {expected_sha256}"),
         ));
     }
-    // This parses only the headers.
-    let (width, height) = JpegDecoder::new(Cursor::new(bytes))
-        .map_err(|error| {
-            Problem::new(
-                ErrorCode::UnsupportedMediaType,
-                format!("not a JPEG: {error}"),
-            )
-        })?
-        .dimensions();
+    let mut decoder = Decoder::new(bytes);
+    decoder.read_info().map_err(|error| {
+        Problem::new(
+            ErrorCode::UnsupportedMediaType,
+            format!("not a JPEG: {error}"),
+        )
+    })?;
+    let ImageInfo { width, height, .. } = decoder.info().expect("read_info has succeeded");
     if width.max(height) > MAX_SIDE_LENGTH {
         return Err(Problem::new(
             ErrorCode::PayloadTooLarge,

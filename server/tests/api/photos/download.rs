@@ -1,3 +1,5 @@
+use image::codecs::jpeg::JpegEncoder;
+use image::{Rgb, RgbImage};
 use rakurs_server::cloud::CloudProvider;
 
 use crate::support::{TestApp, TestInspection, encode_jpeg, generate_id, wait_until};
@@ -31,6 +33,25 @@ async fn archived_photo_is_streamed_from_the_drive() {
             inspection.photos[3].bytes
         );
     }
+}
+
+#[tokio::test]
+async fn thumbnail_of_a_portrait_color_photo_is_480_pixels_high() {
+    let app = TestApp::start().await;
+    let mut inspection = TestInspection::build_draft(&app.create_administrator().await);
+    let mut bytes = Vec::new();
+    RgbImage::from_pixel(100, 1200, Rgb([200, 40, 40]))
+        .write_with_encoder(JpegEncoder::new(&mut bytes))
+        .unwrap();
+    inspection.photos[0].bytes = bytes.into();
+    inspection.send_acceptance().await;
+    inspection.upload_photos([0]).await;
+
+    let path = format!("{}/thumbnail", inspection.get_photo_path(0));
+    let response = inspection.client.get(&path).await;
+
+    let thumbnail = image::load_from_memory(&response.bytes).unwrap();
+    assert_eq!(thumbnail.as_rgb8().unwrap().dimensions(), (40, 480));
 }
 
 #[tokio::test]

@@ -29,9 +29,9 @@ pub async fn record_changes(
              RETURNING change_counter
          )
          UPDATE inspections
-         SET revision = change_counter + 1 - array_position($2, inspection_id), updated_at = now()
-         FROM station
-         WHERE inspection_id = ANY($2)",
+         SET revision = change_counter + 1 - changed.number, updated_at = now()
+         FROM station, unnest($2) WITH ORDINALITY AS changed (id, number)
+         WHERE inspection_id = changed.id",
         station_id,
         inspection_ids,
     )

@@ -22,7 +22,18 @@ CREATE TABLE inspections (
     updated_at timestamptz NOT NULL DEFAULT now()
 );
 
--- A plate search scans this index for one station, and visits the table only for matches.
+-- Each hash includes station_id, so that a search reads no entry of another station.
+CREATE FUNCTION hash_trigrams(station_id uuid, search_key text) RETURNS integer[] IMMUTABLE
+RETURN ARRAY(
+    SELECT hashtext(station_id::text || substr(search_key, start_index, 3))
+    FROM generate_series(1, length(search_key) - 2) AS start_index
+);
+
+-- With fastupdate, every search would also scan the recent entries of all stations.
+CREATE INDEX inspections_plate_index
+    ON inspections USING gin (hash_trigrams(station_id, plate_search_key)) WITH (fastupdate = off)
+    WHERE accepted_at IS NOT NULL;
+-- A search of one or two characters scans this index, and visits the table only for matches.
 CREATE INDEX inspections_log_index
     ON inspections (station_id, entry_started_at, inspection_id) INCLUDE (plate_search_key)
     WHERE accepted_at IS NOT NULL;

@@ -111,6 +111,10 @@ async fn list_page_ids(
     sqlx::query_scalar!(
         "SELECT inspection_id FROM inspections
          WHERE station_id = $1 AND accepted_at IS NOT NULL AND strpos(plate_search_key, $2) > 0
+           AND (
+               length($2) < 3
+               OR hash_trigrams(station_id, plate_search_key) @> hash_trigrams($1, $2)
+           )
            AND (entry_started_at, inspection_id) < (
                coalesce(
                    (
@@ -128,6 +132,8 @@ async fn list_page_ids(
         query.before.as_ref().map_or("", ClientId::as_str),
         i64::from(limit),
     )
+    // The best index depends on `search`, so PostgreSQL must not reuse a plan.
+    .persistent(false)
     .fetch_all(pool)
     .await
 }

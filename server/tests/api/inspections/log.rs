@@ -71,9 +71,21 @@ async fn search_matches_any_part_of_the_key() {
     let client = app.create_administrator().await;
     accept_plates(&client, &["А123ВС77", "К482МН799"]).await;
 
+    for search in ["1", "3В", "23В", "А123ВС77"] {
+        let page = fetch_page(&client, &format!("search={search}")).await;
+        assert_eq!(list_plates(&page), ["А123ВС77"], "search={search}");
+    }
+}
+
+#[tokio::test]
+async fn search_skips_a_key_with_the_same_trigrams_in_another_order() {
+    let app = TestApp::start().await;
+    let client = app.create_administrator().await;
+    accept_plates(&client, &["1234", "234A123"]).await;
+
     assert_eq!(
-        list_plates(&fetch_page(&client, "search=23В").await),
-        ["А123ВС77"]
+        list_plates(&fetch_page(&client, "search=1234").await),
+        ["1234"]
     );
 }
 

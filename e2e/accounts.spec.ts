@@ -1,5 +1,5 @@
 import { expect, getVisibleText, openApp, openTab, tapButton, test } from './support/app';
-import { keepFirstPhoto } from './support/firstPhoto';
+import { shootPhotos, startInspection } from './support/inspections';
 import { createAddress, createAdministrator, createExpert } from './support/server';
 import { completeSignIn, receiveCode } from './support/signIn';
 
@@ -35,7 +35,9 @@ test('acceptance 10: an expert who joined has no management settings, and can ca
   await expect(getVisibleText(page, 'Expert')).toBeVisible();
   await expect(getVisibleText(page, /Cloud drive|Team/)).toHaveCount(0);
   await openTab(page, 'Log');
-  await keepFirstPhoto(page);
+  await startInspection(page, 'А123ВС 77');
+  await shootPhotos(page, 1);
+  await expect(getVisibleText(page, /^Entry: rear/)).toBeVisible();
 });
 
 test('a pasted code signs a member in to the log', async ({ page }) => {

@@ -16,9 +16,10 @@ const UNBUNDLED_PACKAGES = [
   /^(react-dom|react-native-web|react-test-renderer|vaul)@/,
 ];
 
-/** Joins hard-wrapped lines, so that the text reflows on a narrow screen. */
+/** Joins hard-wrapped lines and drops horizontal rules, so that the text reflows on a narrow screen. */
 function splitParagraphs(text: string): string[] {
   return text
+    .replace(/^[-=]{3,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean);

@@ -1,6 +1,6 @@
-import { expect, getVisibleText, openApp, tapButton, test } from '../support/app';
+import { expect, getVisibleText, openApp, openTab, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
-import { keepFirstPhoto } from '../support/firstPhoto';
+import { seedInspection } from '../support/inspections';
 import { createAdministrator, createExpert } from '../support/server';
 
 test('settings of an administrator', async ({ page }) => {
@@ -48,11 +48,11 @@ test('team without a server', async ({ page }) => {
 test('sign-out and deletion with unsent photos', async ({ page }) => {
   await page.route('**/photos/*', (route) => route.abort());
   await openApp(page, { login: await createAdministrator() });
-  await keepFirstPhoto(page);
-  await page.goto('/settings');
+  await seedInspection(page, 'А123ВС 77', 2);
+  await openTab(page, 'Settings');
 
   await tapButton(page, 'Sign out');
-  await expect(getVisibleText(page, '1 photo has not reached the drive')).toBeVisible();
+  await expect(getVisibleText(page, '2 photos have not reached the drive')).toBeVisible();
   await captureState(page, 'settings', 'sign-out');
 
   await tapButton(page, 'Cancel');

@@ -54,9 +54,6 @@ export function LocationField({
           />
         )}
         {position && !position.isDenied && !fix && <Notice tone="warning" {...form.noFix} />}
-        <Card border="borderStrong" style={styles.map}>
-          <PinMap point={parseCoordinates(coordinates)} onPointChange={handlePointChange} />
-        </Card>
         <TextField
           ref={ref}
           label={form.coordinates}
@@ -69,6 +66,9 @@ export function LocationField({
           autoComplete="off"
           autoCorrect={false}
         />
+        <Card border="borderStrong" style={styles.map}>
+          <PinMap point={parseCoordinates(coordinates)} onPointChange={handlePointChange} />
+        </Card>
       </Column>
     </Section>
   );

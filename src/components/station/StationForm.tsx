@@ -80,6 +80,7 @@ export function StationForm({
         onSubmitEditing={() => registryNoRef.current?.focus()}
         submitBehavior="submit"
         enterKeyHint="next"
+        placeholder={form.namePlaceholder}
         autoComplete="organization"
       />
       <TextField

@@ -15,8 +15,8 @@ export function TimeZoneRow({ timeZone, onPress }: TimeZoneRowProps): ReactEleme
   return (
     <ListRow
       icon="time-outline"
-      title={t.station.form.timeZone}
-      subtitle={zone ? `${t.station.timeZones[zone.id]} · UTC+${zone.utcOffsetHours}` : timeZone}
+      title={zone ? `${t.station.timeZones[zone.id]} · UTC+${zone.utcOffsetHours}` : timeZone}
+      subtitle={t.station.form.timeZone}
       onPress={onPress}
     />
   );

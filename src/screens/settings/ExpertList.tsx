@@ -48,7 +48,6 @@ export function ExpertList(): ReactElement {
         {experts.map((expert) => (
           <ListRow
             key={expert.id}
-            icon="person-outline"
             title={expert.email}
             subtitle={t.settings.roles.expert}
             trailing={

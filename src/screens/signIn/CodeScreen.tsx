@@ -22,6 +22,11 @@ export function CodeScreen(): ReactElement {
   const [inputKey, setInputKey] = useState(0);
   const [resendCount, setResendCount] = useState(0);
 
+  function clearCode(): void {
+    setCode('');
+    setInputKey((key) => key + 1);
+  }
+
   const verification = useMutation({
     async mutationFn(enteredCode: string) {
       const body = { email, code: enteredCode };
@@ -41,11 +46,6 @@ export function CodeScreen(): ReactElement {
     showToast(t.signIn.code.resent);
   });
 
-  function clearCode(): void {
-    setCode('');
-    setInputKey((key) => key + 1);
-  }
-
   function submitCode(enteredCode: string): void {
     resending.reset();
     verification.mutate(enteredCode);
@@ -59,13 +59,14 @@ export function CodeScreen(): ReactElement {
   if (!email) return <Redirect href="/sign-in" />;
   const error = resending.error ?? verification.error;
   const verificationErrorCode = getErrorCode(verification.error);
+  const isCodeInvalidated = INVALIDATED_CODE_ERRORS.includes(verificationErrorCode);
   return (
     <Screen
       header={<Header title={t.signIn.code.header} />}
       footer={
         <Button
           label={t.signIn.code.submit}
-          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+          isDisabled={isCodeInvalidated || code.length < SIGN_IN_CODE_LENGTH}
           isLoading={verification.isPending}
           onPress={() => submitCode(code)}
         />
@@ -90,7 +91,7 @@ export function CodeScreen(): ReactElement {
       )}
       <ResendButton
         key={`resend-${resendCount}`}
-        isCodeInvalidated={INVALIDATED_CODE_ERRORS.includes(verificationErrorCode)}
+        isCodeInvalidated={isCodeInvalidated}
         isLoading={resending.isPending}
         onPress={() => resending.mutate(email)}
       />

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { getErrorCode } from '../../api/errors';
 import { StrandedPhotosNotice } from '../../components/inspection/StrandedPhotosNotice';
-import { Button, Checkbox, Notice, Screen, TextField } from '../../components/ui';
+import { Button, Checkbox, Column, Notice, Screen, TextField } from '../../components/ui';
 import { parseEmail } from '../../domain/credentials';
 import { useTranslation } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
+import { spacing } from '../../theme';
 import { SignInHero } from './SignInHero';
 import { SignOutNotice } from './SignOutNotice';
 import { useCodeRequest } from './useCodeRequest';
@@ -24,6 +26,8 @@ export function SignInScreen(): ReactElement {
 
   function handleSubmit(): void {
     setIsSubmitted(true);
+    // On a small screen, the keyboard covers the checkbox.
+    if (!hasConsented) Keyboard.dismiss();
     if (email && hasConsented && !request.isPending) request.mutate(email);
   }
 
@@ -34,19 +38,7 @@ export function SignInScreen(): ReactElement {
           {request.isError && !isEmailRejected && (
             <Notice tone="danger" title={describeError(request.error, t, t.signIn.errors)} />
           )}
-          <Checkbox
-            label={t.signIn.consent}
-            isChecked={hasConsented}
-            error={isSubmitted && !hasConsented ? t.signIn.consentRequired : null}
-            onChange={setHasConsented}
-          />
           <Button label={t.signIn.getCode} isLoading={request.isPending} onPress={handleSubmit} />
-          <Button
-            label={t.signIn.privacyLink}
-            variant="ghost"
-            size="minimum"
-            onPress={() => router.push('/privacy')}
-          />
         </>
       }
     >
@@ -67,6 +59,31 @@ export function SignInScreen(): ReactElement {
         autoCorrect={false}
         enterKeyHint="send"
       />
+      <Column>
+        <Checkbox
+          label={t.signIn.consent}
+          isChecked={hasConsented}
+          error={isSubmitted && !hasConsented ? t.signIn.consentRequired : null}
+          onChange={setHasConsented}
+        />
+        <Button
+          label={t.signIn.privacyLink}
+          variant="ghost"
+          size="minimum"
+          icon="shield-checkmark-outline"
+          style={styles.privacyLink}
+          onPress={() => router.push('/privacy')}
+        />
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  privacyLink: {
+    alignSelf: 'flex-start',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    marginBottom: -spacing.lg,
+  },
+});

@@ -12,24 +12,24 @@ export function StationSummary({ station }: { station: Station }): ReactElement 
   return (
     <Screen header={<Header title={details.title} />}>
       <ListGroup>
-        <ListRow icon="business-outline" title={form.name} subtitle={station.name} />
+        <ListRow icon="business-outline" title={station.name} subtitle={form.name} />
         {station.registryNo !== null && (
           <ListRow
             icon="document-text-outline"
-            title={form.registryNo}
-            subtitle={station.registryNo}
+            title={station.registryNo}
+            subtitle={form.registryNo}
           />
         )}
         <ListRow
           icon="location-outline"
-          title={form.coordinates}
-          subtitle={formatCoordinates(station)}
+          title={formatCoordinates(station)}
+          subtitle={form.coordinates}
         />
         <TimeZoneRow timeZone={station.timeZone} />
         <ListRow
           icon="person-outline"
-          title={details.administrator}
-          subtitle={station.administratorEmail}
+          title={station.administratorEmail}
+          subtitle={details.administrator}
         />
       </ListGroup>
       <Text variant="detail" color="textSecondary">

@@ -40,7 +40,7 @@ export const legal = {
     title: 'Third-party licences',
     mapData: 'Map data',
     mapCredit:
-      'Town names and positions: GeoNames (geonames.org), selected and drawn as map tiles, under CC BY 4.0 (creativecommons.org/licenses/by/4.0). Land, water and borders: Natural Earth, public domain.',
+      'Town names and positions: GeoNames (geonames.org), selected and drawn as map tiles, under CC BY 4.0 (creativecommons.org/licenses/by/4.0). Base map: Natural Earth, public domain.',
     packages: 'Fonts and libraries',
   },
 };

@@ -50,7 +50,7 @@ export const settings = {
     title: 'Sign out?',
     message: (email: string): string => `To sign in again you will need a code sent to ${email}.`,
     unsentMessage:
-      'They stay on this phone, and upload when you or a colleague from this station signs in.',
+      'Photos stay on this phone, and upload when you or a colleague from this station signs in.',
   },
   deletion: {
     action: 'Request account deletion',
@@ -58,12 +58,12 @@ export const settings = {
     userMessage: 'Your e-mail address is deleted from our server. This cannot be undone.',
     expertMessage:
       'Your e-mail address is deleted, and you lose access to the station. Your inspections stay in its log, without an author. This cannot be undone.',
-    expertUnsentMessage: 'Wait for the upload, or they will stay on this phone.',
+    expertUnsentMessage: 'Uploads from this phone stop. Let them finish first.',
     confirm: 'Delete account',
     stationTitle: 'Delete your account and station?',
     stationMessage:
       'The log, the experts’ accounts, the receipts and any paid time are deleted for good. Files already on your drive stay there.',
-    stationUnsentMessage: 'If you delete the station now, they never will.',
+    stationUnsentMessage: 'Deleting the station cancels all uploads for good.',
     countFailed: 'Could not check for photos that have not reached the drive',
     nameHint: (name: string): string => `To confirm, type: ${name}`,
     nameMismatch: (name: string): string => `The name does not match. Type: ${name}`,

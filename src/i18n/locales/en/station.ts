@@ -4,7 +4,7 @@ export const station = {
     intro: 'Inspections and photos belong to a station. Create yours, or join your colleagues.',
     create: {
       title: 'Create a station',
-      description: 'For the owner or administrator. You will link the drive and invite experts.',
+      description: 'For the owner or administrator.',
       badge: (dayCount: number): string => `${dayCount} days free`,
       header: 'New station',
       submit: 'Create station',
@@ -24,6 +24,7 @@ export const station = {
   },
   form: {
     name: 'Station name',
+    namePlaceholder: 'As on your sign',
     nameError: (min: number, max: number): string => `Enter a name of ${min} to ${max} characters.`,
     registryNo: 'Registry number',
     optional: 'optional',

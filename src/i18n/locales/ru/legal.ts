@@ -42,7 +42,7 @@ export const legal: typeof english = {
     title: 'Сторонние лицензии',
     mapData: 'Данные карты',
     mapCredit:
-      'Названия и положение городов: GeoNames (geonames.org), выборка нанесена на карту, лицензия CC BY 4.0 (creativecommons.org/licenses/by/4.0). Суша, водоёмы и границы: Natural Earth, общественное достояние.',
+      'Названия и положение городов: GeoNames (geonames.org), выборка нанесена на карту, лицензия CC BY 4.0 (creativecommons.org/licenses/by/4.0). Основа карты: Natural Earth, общественное достояние.',
     packages: 'Шрифты и библиотеки',
   },
 };

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import type { Account, Schemas } from '../api/types';
 import { buildAccount } from './accounts';
@@ -43,7 +43,7 @@ export async function renderSubscription({
 }: { account?: Account; payments?: Payment[]; routes?: Routes } = {}) {
   const server = { account, payments };
   const routes: Routes = {
-    'GET /account': () => server.account,
+    'GET /account': () => ({ ...server.account, serverTime: new Date().toISOString() }),
     'GET /plans': () => OFFERS,
     'GET /payments': () => server.payments,
     'GET /payments/*': ({ url }) => server.payments.find(({ id }) => url.endsWith(id)),
@@ -56,13 +56,4 @@ export async function renderSubscription({
   const app = await renderApp({ url: '/subscription', account, routes });
   await screen.findByRole('heading', { name: 'Subscription' });
   return { ...app, server, routes };
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -124,9 +124,11 @@ fn verify_signature(
     signature: &str,
 ) -> jsonwebtoken::errors::Result<()> {
     let key = DecodingKey::from_secret(&config.derive_key(KEY_PURPOSE))?;
-    let mut validation = Validation::default();
-    validation.leeway = 0;
-    validation.sub = Some(payment_id.to_string());
+    let validation = Validation {
+        leeway: 0,
+        sub: Some(payment_id.to_string()),
+        ..Validation::default()
+    };
     jsonwebtoken::decode::<Claims>(signature, &key, &validation)?;
     Ok(())
 }

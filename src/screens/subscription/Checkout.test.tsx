@@ -2,13 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { buildAccount } from '../../testing/accounts';
-import {
-  advanceTime,
-  buildPayment,
-  PAID,
-  pressButton,
-  renderSubscription,
-} from '../../testing/renderSubscription';
+import { advanceTime, pressButton } from '../../testing/actions';
+import { buildPayment, PAID, renderSubscription } from '../../testing/renderSubscription';
 import { createProblemResponse } from '../../testing/stubServer';
 
 jest.mock('expo-web-browser', () => ({

@@ -1,13 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import {
-  advanceTime,
-  buildPayment,
-  PAID,
-  pressButton,
-  renderSubscription,
-} from '../../testing/renderSubscription';
+import { advanceTime, pressButton } from '../../testing/actions';
+import { buildPayment, PAID, renderSubscription } from '../../testing/renderSubscription';
 
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),

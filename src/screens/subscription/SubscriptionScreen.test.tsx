@@ -1,7 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { buildAccount } from '../../testing/accounts';
-import { advanceTime, pressButton, renderSubscription } from '../../testing/renderSubscription';
+import { advanceTime, pressButton } from '../../testing/actions';
+import { renderSubscription } from '../../testing/renderSubscription';
 import { createProblemResponse } from '../../testing/stubServer';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -82,10 +83,10 @@ test('a failed load can be retried', async () => {
 });
 
 test('paying is disabled while offline', async () => {
-  const { services } = await renderSubscription();
+  const { device } = await renderSubscription();
   const payButton = await screen.findByRole('button', { name: 'Pay via SBP' });
 
-  act(() => services.connectionStore.setState('none'));
+  await act(async () => device.setConnection('none'));
 
   expect(payButton).toBeDisabled();
 });

@@ -1,4 +1,12 @@
-import { expect, getVisibleText, openApp, openTab, tapButton, test } from './support/app';
+import {
+  expect,
+  expectText,
+  getVisibleText,
+  openApp,
+  openTab,
+  tapButton,
+  test,
+} from './support/app';
 import { shootPhotos, startInspection } from './support/inspections';
 import { createAddress, createAdministrator, createExpert } from './support/server';
 import { completeSignIn, receiveCode } from './support/signIn';
@@ -14,10 +22,10 @@ test('acceptance 1: a new station has an empty log and 30 trial days', async ({ 
   await tapButton(page, 'Create station');
   await tapButton(page, /^Skip/);
 
-  await expect(getVisibleText(page, 'No inspections yet')).toBeVisible();
+  await expectText(page, 'No inspections yet');
   await expect(page.getByRole('button', { name: 'New inspection' })).toBeVisible();
   await openTab(page, 'Subscription');
-  await expect(getVisibleText(page, '30')).toBeVisible();
+  await expectText(page, '30');
 });
 
 test('acceptance 10: an expert who joined has no management settings, and can capture', async ({
@@ -32,12 +40,12 @@ test('acceptance 10: an expert who joined has no management settings, and can ca
 
   await openTab(page, 'Settings');
 
-  await expect(getVisibleText(page, 'Expert')).toBeVisible();
+  await expectText(page, 'Expert');
   await expect(getVisibleText(page, /Cloud drive|Team/)).toHaveCount(0);
   await openTab(page, 'Log');
   await startInspection(page, 'А123ВС 77');
   await shootPhotos(page, 1);
-  await expect(getVisibleText(page, /^Entry: rear/)).toBeVisible();
+  await expectText(page, /^Entry: rear/);
 });
 
 test('a pasted code signs a member in to the log', async ({ page }) => {
@@ -56,7 +64,7 @@ test('an address with a plus sign and a Cyrillic domain signs in', async ({ page
   await completeSignIn(page, email);
 
   await expect(page.getByRole('heading', { name: 'Your station' })).toBeVisible();
-  await expect(getVisibleText(page, email)).toBeVisible();
+  await expectText(page, email);
 });
 
 test('removal signs the expert out at once', async ({ page, browser }) => {
@@ -69,8 +77,8 @@ test('removal signs the expert out at once', async ({ page, browser }) => {
   await tapButton(page, `Remove ${expert.account.user.email}`);
   await tapButton(page, 'Remove expert');
 
-  await expect(getVisibleText(page, 'No experts yet')).toBeVisible();
-  await expect(getVisibleText(expertPage, 'You were removed from the station')).toBeVisible();
+  await expectText(page, 'No experts yet');
+  await expectText(expertPage, 'You were removed from the station');
   await expertPage.close();
 });
 
@@ -84,7 +92,7 @@ test('the administrator edits the station', async ({ page }) => {
   await page.getByRole('radio', { name: 'Vladivostok' }).click();
   await tapButton(page, 'Save');
 
-  await expect(getVisibleText(page, '43.115500, 131.885500')).toBeVisible();
+  await expectText(page, '43.115500, 131.885500');
   const { data } = await administrator.client.GET('/account');
   expect(data!.station!.utcOffsetMinutes).toBe(600);
 });

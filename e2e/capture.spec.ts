@@ -1,5 +1,12 @@
-import { expect, getVisibleText, setConditions, tapButton, test } from './support/app';
-import { expectText, openCard, openLinkedStation, seedInspection, shootInspection, shootPhotos, startInspection } from './support/inspections';
+import { expect, expectText, getVisibleText, setConditions, tapButton, test } from './support/app';
+import {
+  openCard,
+  openLinkedStation,
+  seedInspection,
+  shootInspection,
+  shootPhotos,
+  startInspection,
+} from './support/inspections';
 
 test('acceptance 2: Accept is blocked until all eight photos exist', async ({ page }) => {
   await openLinkedStation(page);
@@ -14,7 +21,9 @@ test('acceptance 2: Accept is blocked until all eight photos exist', async ({ pa
   await expectText(page, 'Draft');
 });
 
-test('acceptance 3: the files are named after the plate, and the status is waiting', async ({ page }) => {
+test('acceptance 3: the files are named after the plate, and the status is waiting', async ({
+  page,
+}) => {
   await openLinkedStation(page, { conditions: { connection: 'none' } });
   await shootInspection(page, 'а123вс 77');
 
@@ -22,11 +31,17 @@ test('acceptance 3: the files are named after the plate, and the status is waiti
 
   await expectText(page, 'Waiting');
   await expect(getVisibleText(page, /\.jpg$/)).toHaveText(
-    ['entry', 'exit'].flatMap((phase) => [1, 2, 3, 4].map((number) => new RegExp(`^\\d{8}-\\d{4}_А123ВС77_${phase}_0${number}_v1\\.jpg$`))),
+    ['entry', 'exit'].flatMap((phase) =>
+      [1, 2, 3, 4].map(
+        (number) => new RegExp(`^\\d{8}-\\d{4}_А123ВС77_${phase}_0${number}_v1\\.jpg$`),
+      ),
+    ),
   );
 });
 
-test('acceptance 7: without camera access, Capture explains and offers the settings', async ({ page }) => {
+test('acceptance 7: without camera access, Capture explains and offers the settings', async ({
+  page,
+}) => {
   await openLinkedStation(page, { conditions: { cameraPermission: 'denied' } });
 
   await startInspection(page, 'А123ВС 77');
@@ -36,7 +51,10 @@ test('acceptance 7: without camera access, Capture explains and offers the setti
   await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
 });
 
-test('a whole inspection takes at most 20 taps, without network or position', async ({ page, context }) => {
+test('a whole inspection takes at most 20 taps, without network or position', async ({
+  page,
+  context,
+}) => {
   await openLinkedStation(page, { conditions: { fix: 'pending' } });
   await expectText(page, 'No inspections yet');
   await context.setOffline(true);
@@ -89,5 +107,7 @@ test('a corrected plate names the files on the drive', async ({ page }) => {
   await tapButton(page, 'Accept inspection');
 
   await expectText(page, 'Uploaded');
-  expect((await drive.listFiles()).filter(({ path }) => /\/К482МН799_\d{4}\/.*_К482МН799_/.test(path))).toHaveLength(8);
+  expect(
+    (await drive.listFiles()).filter(({ path }) => /\/К482МН799_\d{4}\/.*_К482МН799_/.test(path)),
+  ).toHaveLength(8);
 });

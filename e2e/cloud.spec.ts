@@ -1,5 +1,5 @@
 import { FakeDriveAccount } from '../dev/fakeDrive';
-import { expect, getVisibleText, openApp, tapButton, test } from './support/app';
+import { expect, expectText, openApp, tapButton, test } from './support/app';
 import { answerConsent, openConsentPage } from './support/consent';
 import { SERVER_URLS } from './support/environment';
 import { createAdministrator } from './support/server';
@@ -15,8 +15,8 @@ for (const [providerName, accountLabel] of [
 
     await answerConsent(await openConsentPage(page, `Link ${providerName}`), 'Allow');
 
-    await expect(getVisibleText(page, accountLabel)).toBeVisible();
-    await expect(getVisibleText(page, '10 GB free of 10 GB')).toBeVisible();
+    await expectText(page, accountLabel);
+    await expectText(page, '10 GB free of 10 GB');
   });
 }
 
@@ -26,7 +26,7 @@ test('denied consent leaves the station without a link', async ({ page }) => {
 
   await answerConsent(await openConsentPage(page, 'Link Yandex Disk'), 'Deny');
 
-  await expect(getVisibleText(page, 'Access not allowed')).toBeVisible();
+  await expectText(page, 'Access not allowed');
   expect((await login.client.GET('/cloud')).data!.link).toBeNull();
 });
 
@@ -38,7 +38,7 @@ test('relinks a drive whose access was revoked', async ({ page }) => {
 
   await answerConsent(await openConsentPage(page, 'Relink Yandex Disk'), 'Allow', drive.name);
 
-  await expect(getVisibleText(page, 'Linked')).toBeVisible();
+  await expectText(page, 'Linked');
 });
 
 test('changes to the other provider', async ({ page }) => {
@@ -49,7 +49,7 @@ test('changes to the other provider', async ({ page }) => {
   await tapButton(page, 'Change drive');
   await answerConsent(await openConsentPage(page, 'Link Google Drive'), 'Allow');
 
-  await expect(getVisibleText(page, 'Open in Google Drive')).toBeVisible();
+  await expectText(page, 'Open in Google Drive');
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
@@ -62,5 +62,5 @@ test('a changed root directory appears in the real path', async ({ page }) => {
   await page.getByLabel('Folder name').fill(' Техосмотр 2027 ');
   await tapButton(page, 'Save');
 
-  await expect(getVisibleText(page, 'Приложения / Rakurs / Техосмотр 2027')).toBeVisible();
+  await expectText(page, 'Приложения / Rakurs / Техосмотр 2027');
 });

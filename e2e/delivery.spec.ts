@@ -4,8 +4,22 @@ import type { Page } from '@playwright/test';
 import { parse as parseExif } from 'exifr';
 import sharp from 'sharp';
 
-import { expect, getVisibleText, openTab, setConditions, tapButton, test } from './support/app';
-import { expectText, openCard, openLinkedStation, seedInspection, shootInspection, shootPhotos } from './support/inspections';
+import {
+  expect,
+  expectText,
+  getVisibleText,
+  openTab,
+  setConditions,
+  tapButton,
+  test,
+} from './support/app';
+import {
+  openCard,
+  openLinkedStation,
+  seedInspection,
+  shootInspection,
+  shootPhotos,
+} from './support/inspections';
 
 const PLATE = 'А123ВС 77';
 
@@ -21,7 +35,10 @@ function formatMoscowTime(time: string) {
 // The phone's time zone differs from the station's, and must not appear anywhere.
 test.use({ timezoneId: 'Asia/Vladivostok' });
 
-test('acceptance 4: an inspection accepted offline reaches the drive when the network returns', async ({ page, context }) => {
+test('acceptance 4: an inspection accepted offline reaches the drive when the network returns', async ({
+  page,
+  context,
+}) => {
   const { drive } = await openLinkedStation(page);
   await expectText(page, 'No inspections yet');
   await context.setOffline(true);
@@ -42,7 +59,11 @@ test('acceptance 4: an inspection accepted offline reaches the drive when the ne
   for (const { slot, sha256, takenAt } of photos) {
     const bytes = await drive.readFile(`${pathPrefix}_${slot.replace('-', '_0')}.jpg`);
     expect(createHash('sha256').update(bytes).digest('hex')).toBe(sha256);
-    expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 1920, height: 1440 });
+    expect(await sharp(bytes).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 1920,
+      height: 1440,
+    });
     expect(await parseExif(bytes, { reviveValues: false, translateValues: false })).toMatchObject({
       DateTimeOriginal: formatMoscowTime(takenAt).replaceAll('-', ':'),
       OffsetTimeOriginal: '+03:00',
@@ -71,10 +92,15 @@ for (const provider of ['yandex', 'google'] as const) {
     const files = await drive.listFiles();
     const { sha256 } = (await readLocalInspection(page)).photos[5]!;
     expect(files).toHaveLength(8);
-    expect(files.find(({ path }) => path.endsWith('_exit_02.jpg'))).toMatchObject({ sha256, writeCount: 2 });
+    expect(files.find(({ path }) => path.endsWith('_exit_02.jpg'))).toMatchObject({
+      sha256,
+      writeCount: 2,
+    });
   });
 
-  test(`acceptance 6: a revoked token is refreshed once, then asks to relink (${provider})`, async ({ page }) => {
+  test(`acceptance 6: a revoked token is refreshed once, then asks to relink (${provider})`, async ({
+    page,
+  }) => {
     const { drive } = await openLinkedStation(page, { provider });
     await drive.revokeTokens();
 

@@ -1,5 +1,5 @@
-import { expect, openApp, tapButton, test } from './support/app';
-import { expectText, openCard, openLinkedStation, seedInspection } from './support/inspections';
+import { expect, expectText, openApp, tapButton, test } from './support/app';
+import { openCard, openLinkedStation, seedInspection } from './support/inspections';
 import { createExpert } from './support/server';
 
 const PLATE = 'А123ВС 77';
@@ -20,12 +20,16 @@ test('a second phone sees an inspection and its status live', async ({ page, bro
   await secondPhone.close();
 });
 
-test('a second phone gets thumbnails and full photos from the server', async ({ page, browser }) => {
+test('a second phone gets thumbnails and full photos from the server', async ({
+  page,
+  browser,
+}) => {
   const { login } = await openLinkedStation(page);
   await seedInspection(page, PLATE, 'accepted');
   const secondPhone = await browser.newPage();
   await openApp(secondPhone, { login: await createExpert(login) });
-  const listImageWidths = () => secondPhone.evaluate(() => [...document.images].map((image) => image.naturalWidth));
+  const listImageWidths = () =>
+    secondPhone.evaluate(() => [...document.images].map((image) => image.naturalWidth));
 
   await openCard(secondPhone, PLATE);
   await expect.poll(listImageWidths).toContain(480);
@@ -34,7 +38,10 @@ test('a second phone gets thumbnails and full photos from the server', async ({ 
   await secondPhone.close();
 });
 
-test('an inspection that the administrator deleted stays hidden, and still reaches the drive', async ({ page, context }) => {
+test('an inspection that the administrator deleted stays hidden, and still reaches the drive', async ({
+  page,
+  context,
+}) => {
   const { drive } = await openLinkedStation(page);
   await expectText(page, 'No inspections yet');
   await context.setOffline(true);

@@ -1,4 +1,4 @@
-import { expect, getVisibleText, openApp, openTab, tapButton, test } from './support/app';
+import { expect, expectText, openApp, openTab, tapButton, test } from './support/app';
 import { openBrowserPage, setGatewayState, startPayment } from './support/payments';
 import { createAdministrator, executeSql, setTrialDaysLeft } from './support/server';
 
@@ -7,19 +7,19 @@ test('acceptance 8: after the trial, "New inspection" asks to renew and the log 
 }) => {
   const login = await createAdministrator();
   await openApp(page, { login });
-  await expect(getVisibleText(page, 'No inspections yet')).toBeVisible();
+  await expectText(page, 'No inspections yet');
   await page.evaluate(() =>
     window.rakurs.services.editor.startInspection({ plate: 'А123ВС 77', note: null }),
   );
   setTrialDaysLeft(login, 0);
   await page.reload();
-  await expect(getVisibleText(page, 'Read-only mode')).toBeVisible();
+  await expectText(page, 'Read-only mode');
 
   await tapButton(page, 'New inspection');
 
-  await expect(getVisibleText(page, 'Renew to start an inspection')).toBeVisible();
+  await expectText(page, 'Renew to start an inspection');
   await tapButton(page, 'Not now');
-  await expect(getVisibleText(page, 'In progress')).toBeVisible();
+  await expectText(page, 'In progress');
   await expect(page).toHaveURL('/');
 });
 
@@ -27,12 +27,12 @@ test('paying from the Renew prompt allows new inspections again', async ({ page 
   const login = await createAdministrator();
   setTrialDaysLeft(login, -1);
   await openApp(page, { login });
-  await expect(getVisibleText(page, 'Read-only mode')).toBeVisible();
+  await expectText(page, 'Read-only mode');
   await tapButton(page, 'New inspection');
   await tapButton(page, 'Renew');
 
   await setGatewayState(await startPayment(page), { status: 'paid' });
-  await expect(getVisibleText(page, 'Subscription active')).toBeVisible();
+  await expectText(page, 'Subscription active');
 
   await openTab(page, 'Log');
   await tapButton(page, 'New inspection');
@@ -47,7 +47,7 @@ test('acceptance 9: a monthly SBP payment shows as paid, adds a month and has a 
     `UPDATE stations SET paid_until = '2099-03-10T09:00Z' WHERE station_id = '${login.account.station!.id}'`,
   );
   await openApp(page, { login, path: '/subscription' });
-  await expect(getVisibleText(page, 'Paid until 10 March 2099')).toBeVisible();
+  await expectText(page, 'Paid until 10 March 2099');
 
   await page.getByRole('radio', { name: 'Monthly' }).click();
   const bankPage = await openBrowserPage(page, 'Pay via SBP');
@@ -55,8 +55,8 @@ test('acceptance 9: a monthly SBP payment shows as paid, adds a month and has a 
   await expect(bankPage.getByText('Paid. Return to the app.')).toBeVisible();
   await bankPage.close();
 
-  await expect(getVisibleText(page, 'Paid')).toBeVisible();
-  await expect(getVisibleText(page, 'Paid until 10 April 2099')).toBeVisible();
+  await expectText(page, 'Paid');
+  await expectText(page, 'Paid until 10 April 2099');
   const receiptPage = await openBrowserPage(page, /Monthly · 990/);
   await expect(receiptPage.getByText('990,00 ₽', { exact: true })).toBeVisible();
 });
@@ -66,8 +66,8 @@ test('a pending payment survives a restart of the app', async ({ page }) => {
   const payUrl = await startPayment(page);
 
   await page.reload();
-  await expect(getVisibleText(page, 'Waiting for payment')).toBeVisible();
+  await expectText(page, 'Waiting for payment');
   await setGatewayState(payUrl, { status: 'paid' });
 
-  await expect(getVisibleText(page, 'Paid')).toBeVisible();
+  await expectText(page, 'Paid');
 });

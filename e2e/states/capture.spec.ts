@@ -1,11 +1,6 @@
-import { setConditions, tapButton, test } from '../support/app';
+import { expectText, setConditions, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
-import {
-  expectText,
-  openLinkedStation,
-  shootPhotos,
-  startInspection,
-} from '../support/inspections';
+import { openLinkedStation, shootPhotos, startInspection } from '../support/inspections';
 
 test('from the permission request to a working camera', async ({ page }) => {
   await openLinkedStation(page, {

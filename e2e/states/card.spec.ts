@@ -1,6 +1,14 @@
-import { expect, getVisibleText, openApp, setConditions, tapButton, test } from '../support/app';
+import {
+  expect,
+  expectText,
+  getVisibleText,
+  openApp,
+  setConditions,
+  tapButton,
+  test,
+} from '../support/app';
 import { captureState } from '../support/captureState';
-import { expectText, openCard, openLinkedStation, seedInspection, shootPhotos } from '../support/inspections';
+import { openCard, openLinkedStation, seedInspection, shootPhotos } from '../support/inspections';
 import { createExpert } from '../support/server';
 
 const PLATE = 'К482МН 799';
@@ -67,7 +75,9 @@ test('a missing local file', async ({ page }) => {
   const id = await seedInspection(page, PLATE, 'accepted');
   await page.evaluate((inspectionId) => {
     const { device, services } = window.rakurs;
-    return device.files.deleteFile(services.repository.getInspections().get(inspectionId)!.photos[1]!.localPath!);
+    return device.files.deleteFile(
+      services.repository.getInspections().get(inspectionId)!.photos[1]!.localPath!,
+    );
   }, id);
   await setConditions(page, { connection: 'wifi' });
   await openCard(page, PLATE);

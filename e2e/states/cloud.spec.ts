@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { FakeDriveAccount } from '../../dev/fakeDrive';
-import { expect, getVisibleText, openApp, setConditions, tapButton, test } from '../support/app';
+import { expectText, openApp, setConditions, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
 import { answerConsent, openConsentPage } from '../support/consent';
 import { SERVER_URLS } from '../support/environment';
@@ -10,55 +8,61 @@ import { createAdministrator } from '../support/server';
 const path = '/cloud-link';
 const SETTINGS_URL = `${SERVER_URLS.apiUrl}/cloud`;
 
-async function captureWithText(page: Page, state: string, text: string | RegExp) {
-  await expect(getVisibleText(page, text)).toBeVisible();
-  await captureState(page, 'cloud', state);
-}
-
 test('cloud: attempts to link', async ({ page }) => {
   await openApp(page, { login: await createAdministrator(), path });
-  await captureWithText(page, 'not-linked', 'Where should photos go?');
+  await expectText(page, 'Where should photos go?');
+  await captureState(page, 'cloud', 'not-linked');
 
   const popup = await openConsentPage(page, 'Link Yandex Disk');
-  await captureWithText(page, 'waiting', 'Waiting for your permission');
+  await expectText(page, 'Waiting for your permission');
+  await captureState(page, 'cloud', 'waiting');
 
   await popup.close();
-  await captureWithText(page, 'cancelled', 'Linking cancelled');
+  await expectText(page, 'Linking cancelled');
+  await captureState(page, 'cloud', 'cancelled');
 
   await answerConsent(await openConsentPage(page, 'Link Yandex Disk'), 'Deny');
-  await captureWithText(page, 'denied', 'Access not allowed');
+  await expectText(page, 'Access not allowed');
+  await captureState(page, 'cloud', 'denied');
 
   await answerConsent(
     await openConsentPage(page, 'Link Google Drive'),
     'Continue without Drive access',
   );
-  await captureWithText(page, 'missing-scope', /tick every permission/);
+  await expectText(page, /tick every permission/);
+  await captureState(page, 'cloud', 'missing-scope');
 });
 
 test('cloud: a linked drive', async ({ page }) => {
   const login = await createAdministrator();
   const drive = await new FakeDriveAccount(SERVER_URLS, 'yandex').linkStation(login);
   await openApp(page, { login, path });
-  await captureWithText(page, 'linked', 'Linked');
+  await expectText(page, 'Linked');
+  await captureState(page, 'cloud', 'linked');
 
   await tapButton(page, 'Change drive');
-  await captureWithText(page, 'change-drive', 'Link Google Drive');
+  await expectText(page, 'Link Google Drive');
+  await captureState(page, 'cloud', 'change-drive');
   await tapButton(page, 'Close');
 
   await tapButton(page, /Root folder/);
-  await captureWithText(page, 'root-directory', 'Folder name');
+  await expectText(page, 'Folder name');
+  await captureState(page, 'cloud', 'root-directory');
 
   await page.getByLabel('Folder name').fill('Осмотры/2027');
   await tapButton(page, 'Save');
-  await captureWithText(page, 'root-directory-invalid', /no slash or colon/);
+  await expectText(page, /no slash or colon/);
+  await captureState(page, 'cloud', 'root-directory-invalid');
 
   await drive.injectFault({ kind: 'serverError' });
   await page.reload();
-  await captureWithText(page, 'drive-down', /drive is not answering/);
+  await expectText(page, /drive is not answering/);
+  await captureState(page, 'cloud', 'drive-down');
 
   await drive.revokeTokens();
   await page.reload();
-  await captureWithText(page, 'relink', 'Relink cloud');
+  await expectText(page, 'Relink cloud');
+  await captureState(page, 'cloud', 'relink');
 });
 
 test('cloud: a full drive', async ({ page }) => {
@@ -76,20 +80,24 @@ test('cloud: a full drive', async ({ page }) => {
 
   await openApp(page, { login, path });
 
-  await captureWithText(page, 'full', 'Cloud full');
+  await expectText(page, 'Cloud full');
+  await captureState(page, 'cloud', 'full');
 });
 
 test('cloud: loading, failed and offline', async ({ page }) => {
   await page.route(SETTINGS_URL, () => {});
   await openApp(page, { login: await createAdministrator(), path });
-  await captureWithText(page, 'loading', 'Skip');
+  await expectText(page, 'Skip');
+  await captureState(page, 'cloud', 'loading');
 
   await page.route(SETTINGS_URL, (route) => route.fulfill({ status: 500 }));
   await page.reload();
-  await captureWithText(page, 'error', 'Could not load');
+  await expectText(page, 'Could not load');
+  await captureState(page, 'cloud', 'error');
 
   await page.route(SETTINGS_URL, (route) => route.abort());
   await setConditions(page, { connection: 'none' });
   await tapButton(page, 'Retry');
-  await captureWithText(page, 'offline', /Cannot reach the server/);
+  await expectText(page, /Cannot reach the server/);
+  await captureState(page, 'cloud', 'offline');
 });

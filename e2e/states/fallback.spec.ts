@@ -1,11 +1,11 @@
-import { expect, getVisibleText, openApp, test } from '../support/app';
+import { expectText, openApp, test } from '../support/app';
 import { captureState } from '../support/captureState';
 import { createAdministrator } from '../support/server';
 
 test('unknown route', async ({ page }) => {
   await openApp(page, { path: '/unknown' });
 
-  await expect(getVisibleText(page, 'This page does not exist')).toBeVisible();
+  await expectText(page, 'This page does not exist');
   await captureState(page, 'fallback', 'unknown-route');
 });
 
@@ -15,6 +15,6 @@ test('lost account cache without a server', async ({ page }) => {
   await page.evaluate(() => localStorage.removeItem('account'));
   await page.reload();
 
-  await expect(getVisibleText(page, 'Could not load')).toBeVisible();
+  await expectText(page, 'Could not load');
   await captureState(page, 'fallback', 'account-unavailable');
 });

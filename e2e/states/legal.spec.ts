@@ -1,19 +1,19 @@
-import { expect, getVisibleText, openApp, tapButton, test } from '../support/app';
+import { expectText, openApp, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
 
 test('privacy', async ({ page }) => {
   await openApp(page, { path: '/privacy' });
 
-  await expect(getVisibleText(page, 'Your account')).toBeVisible();
+  await expectText(page, 'Your account');
   await captureState(page, 'legal', 'privacy');
 });
 
 test('licences', async ({ page }) => {
   await openApp(page, { path: '/licenses' });
-  await expect(getVisibleText(page, '@expo-google-fonts/inter')).toBeVisible();
+  await expectText(page, '@expo-google-fonts/inter');
   await captureState(page, 'legal', 'licenses');
 
   await tapButton(page, '@expo-google-fonts/inter');
-  await expect(getVisibleText(page, /SIL Open Font License/)).toBeVisible();
+  await expectText(page, /SIL Open Font License/);
   await captureState(page, 'legal', 'license-text');
 });

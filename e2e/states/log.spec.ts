@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, setConditions, tapButton, test } from '../support/app';
+import { expect, expectText, openApp, setConditions, tapButton, test } from '../support/app';
 import { insertUploadedInspections } from '../support/archive';
 import { captureState } from '../support/captureState';
 import { holdRequests } from '../support/holdRequests';
-import { expectText, openLinkedStation, seedInspection } from '../support/inspections';
+import { openLinkedStation, seedInspection } from '../support/inspections';
 import { createAdministrator, createExpert, setTrialDaysLeft } from '../support/server';
 
 function expectRow(page: Page, plate: string, status: string) {
@@ -90,7 +90,9 @@ test('search beyond the cache', async ({ page }) => {
   const login = await createAdministrator();
   insertUploadedInspections(login, 1100);
   await openApp(page, { login });
-  await page.waitForFunction(() => window.rakurs.services.repository.getInspections().size === 1000);
+  await page.waitForFunction(
+    () => window.rakurs.services.repository.getInspections().size === 1000,
+  );
   const failRequests = await holdRequests(page, /search=/);
 
   await page.getByLabel('Search by plate').fill('ab1099');

@@ -1,6 +1,6 @@
-import { tapButton, test } from '../support/app';
+import { expectText, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
-import { expectText, openLinkedStation, seedInspection } from '../support/inspections';
+import { openLinkedStation, seedInspection } from '../support/inspections';
 
 test('typing a plate', async ({ page }) => {
   const plateField = page.getByRole('textbox', { name: 'Plate', exact: true });

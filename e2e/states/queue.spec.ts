@@ -1,6 +1,14 @@
-import { expect, getVisibleText, openApp, openTab, setConditions, test } from '../support/app';
+import {
+  expect,
+  expectText,
+  getVisibleText,
+  openApp,
+  openTab,
+  setConditions,
+  test,
+} from '../support/app';
 import { captureState } from '../support/captureState';
-import { expectText, openLinkedStation, seedInspection } from '../support/inspections';
+import { openLinkedStation, seedInspection } from '../support/inspections';
 import { createAdministrator } from '../support/server';
 
 const PLATE = 'К482МН 799';

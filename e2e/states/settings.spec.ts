@@ -1,11 +1,19 @@
-import { expect, getVisibleText, openApp, openTab, tapButton, test } from '../support/app';
+import {
+  expect,
+  expectText,
+  getVisibleText,
+  openApp,
+  openTab,
+  tapButton,
+  test,
+} from '../support/app';
 import { captureState } from '../support/captureState';
 import { seedInspection } from '../support/inspections';
 import { createAdministrator, createExpert } from '../support/server';
 
 test('settings of an administrator', async ({ page }) => {
   await openApp(page, { login: await createAdministrator(), path: '/settings' });
-  await expect(getVisibleText(page, 'No experts yet')).toBeVisible();
+  await expectText(page, 'No experts yet');
   await captureState(page, 'settings', 'no-experts');
 
   await getVisibleText(page, /^Rakurs, version \d/).scrollIntoViewIfNeeded();
@@ -20,23 +28,23 @@ test('team', async ({ page }) => {
   const login = await createAdministrator();
   const [expert] = await Promise.all([createExpert(login), createExpert(login)]);
   await openApp(page, { login, path: '/settings' });
-  await expect(getVisibleText(page, expert.account.user.email)).toBeVisible();
+  await expectText(page, expert.account.user.email);
   await captureState(page, 'settings', 'administrator');
 
   await tapButton(page, 'Change the code');
-  await expect(getVisibleText(page, 'Change the invite code?')).toBeVisible();
+  await expectText(page, 'Change the invite code?');
   await captureState(page, 'settings', 'regenerate-code');
 
   await tapButton(page, 'Cancel');
   await tapButton(page, `Remove ${expert.account.user.email}`);
-  await expect(getVisibleText(page, 'Remove this expert?')).toBeVisible();
+  await expectText(page, 'Remove this expert?');
   await captureState(page, 'settings', 'remove-expert');
 });
 
 test('team without a server', async ({ page }) => {
   await page.route('**/station/experts', (route) => route.abort());
   await openApp(page, { login: await createAdministrator(), path: '/settings' });
-  await expect(getVisibleText(page, 'Could not load the experts')).toBeVisible();
+  await expectText(page, 'Could not load the experts');
   await captureState(page, 'settings', 'experts-error');
 
   await page.route('**/station/experts', () => {});
@@ -52,7 +60,7 @@ test('sign-out and deletion with unsent photos', async ({ page }) => {
   await openTab(page, 'Settings');
 
   await tapButton(page, 'Sign out');
-  await expect(getVisibleText(page, '2 photos have not reached the drive')).toBeVisible();
+  await expectText(page, '2 photos have not reached the drive');
   await captureState(page, 'settings', 'sign-out');
 
   await tapButton(page, 'Cancel');
@@ -66,15 +74,15 @@ test('settings of an expert', async ({ page }) => {
     login: await createExpert(await createAdministrator()),
     path: '/settings',
   });
-  await expect(getVisibleText(page, 'Expert')).toBeVisible();
+  await expectText(page, 'Expert');
   await captureState(page, 'settings', 'expert');
 
   await tapButton(page, 'Request account deletion');
-  await expect(getVisibleText(page, 'Delete your account?')).toBeVisible();
+  await expectText(page, 'Delete your account?');
   await captureState(page, 'settings', 'delete-expert');
 
   await tapButton(page, 'Cancel');
   await tapButton(page, /ПТО «Северный»/);
-  await expect(getVisibleText(page, /^Only the administrator/)).toBeVisible();
+  await expectText(page, /^Only the administrator/);
   await captureState(page, 'settings', 'station-summary');
 });

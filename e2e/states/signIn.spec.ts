@@ -1,4 +1,4 @@
-import { expect, getVisibleText, openApp, tapButton, test } from '../support/app';
+import { expect, expectText, openApp, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
 import { SERVER_URLS } from '../support/environment';
 import { createAddress, createAdministrator, createExpert } from '../support/server';
@@ -11,12 +11,12 @@ test('sign-in address', async ({ page }) => {
 
   await page.getByLabel('E-mail').fill('admin@example');
   await tapButton(page, 'Get code');
-  await expect(getVisibleText(page, /^Check the address/)).toBeVisible();
+  await expectText(page, /^Check the address/);
   await captureState(page, 'signin', 'invalid-address');
 
   await page.route('**/auth/code', (route) => route.abort());
   await submitEmail(page, 'admin@example.com');
-  await expect(getVisibleText(page, /^Cannot reach the server/)).toBeVisible();
+  await expectText(page, /^Cannot reach the server/);
   await captureState(page, 'signin', 'unreachable');
 
   await page.route('**/auth/code', () => {});
@@ -35,11 +35,11 @@ test('sign-in code', async ({ page }) => {
     await getCodeCells(page).first().fill(wrongCode);
     await expect(getCodeCells(page).first()).toBeEmpty();
   }
-  await expect(getVisibleText(page, /^Wrong code/)).toBeVisible();
+  await expectText(page, /^Wrong code/);
   await captureState(page, 'signin', 'wrong-code');
 
   await getCodeCells(page).first().fill(wrongCode);
-  await expect(getVisibleText(page, /^Too many wrong tries/)).toBeVisible();
+  await expectText(page, /^Too many wrong tries/);
   await captureState(page, 'signin', 'too-many-tries');
 });
 
@@ -51,7 +51,7 @@ test('expired sign-in code', async ({ page, request }) => {
 
   await page.keyboard.type(code);
 
-  await expect(getVisibleText(page, /^This code has expired/)).toBeVisible();
+  await expectText(page, /^This code has expired/);
   await captureState(page, 'signin', 'expired-code');
 });
 
@@ -62,7 +62,7 @@ test('expired session', async ({ page }) => {
   await openApp(page, { login });
   await page.evaluate(() => window.rakurs.services.synchronize());
 
-  await expect(getVisibleText(page, 'Your sign-in has expired')).toBeVisible();
+  await expectText(page, 'Your sign-in has expired');
   await captureState(page, 'signin', 'session-expired');
 });
 
@@ -76,6 +76,6 @@ test('removed expert', async ({ page }) => {
   });
   await page.evaluate(() => window.rakurs.services.synchronize());
 
-  await expect(getVisibleText(page, 'You were removed from the station')).toBeVisible();
+  await expectText(page, 'You were removed from the station');
   await captureState(page, 'signin', 'removed');
 });

@@ -1,12 +1,20 @@
 import { signIn } from '../../dev/logins';
-import { expect, getVisibleText, openApp, setConditions, tapButton, test } from '../support/app';
+import {
+  expect,
+  expectText,
+  getVisibleText,
+  openApp,
+  setConditions,
+  tapButton,
+  test,
+} from '../support/app';
 import { captureState } from '../support/captureState';
 import { SERVER_URLS } from '../support/environment';
 
 test.beforeEach(async ({ page }) => openApp(page, { login: await signIn(SERVER_URLS) }));
 
 test('joining a station', async ({ page }) => {
-  await expect(getVisibleText(page, 'Your station')).toBeVisible();
+  await expectText(page, 'Your station');
   await captureState(page, 'setup', 'choice');
 
   await tapButton(page, /Join with an invite code/);
@@ -15,7 +23,7 @@ test('joining a station', async ({ page }) => {
 
   await page.getByLabel('Invite code').fill('K7M4 X9PA');
   await tapButton(page, 'Join station');
-  await expect(getVisibleText(page, /^No station has this code/)).toBeVisible();
+  await expectText(page, /^No station has this code/);
   await captureState(page, 'setup', 'unknown-code');
 });
 
@@ -25,7 +33,7 @@ test('station form', async ({ page }) => {
   await captureState(page, 'setup', 'create');
 
   await tapButton(page, 'Create station');
-  await expect(getVisibleText(page, /^Enter a name/)).toBeVisible();
+  await expectText(page, /^Enter a name/);
   await captureState(page, 'setup', 'field-errors');
 
   await page.getByLabel('Station name').fill('ПТО «Северный»');
@@ -39,7 +47,7 @@ test('station form', async ({ page }) => {
 
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
-  await expect(getVisibleText(page, 'Leave without saving?')).toBeVisible();
+  await expectText(page, 'Leave without saving?');
   await captureState(page, 'setup', 'unsaved-changes');
 });
 
@@ -53,7 +61,7 @@ test('station form without a position', async ({ page }) => {
   ] as const) {
     await setConditions(page, conditions);
     await tapButton(page, 'Use current position');
-    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await expectText(page, expectedText);
     await captureState(page, 'setup', state);
   }
 });

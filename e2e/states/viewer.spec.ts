@@ -1,7 +1,7 @@
-import { openApp, tapButton, test } from '../support/app';
+import { expectText, openApp, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
 import { holdRequests } from '../support/holdRequests';
-import { expectText, openCard, openLinkedStation, seedInspection, shootPhotos } from '../support/inspections';
+import { openCard, openLinkedStation, seedInspection, shootPhotos } from '../support/inspections';
 import { createExpert } from '../support/server';
 
 const PLATE = 'К482МН 799';

@@ -56,3 +56,7 @@ export function getVisibleText(page: Page, text: string | RegExp) {
     .getByText(text, { exact: true })
     .and(page.locator(':visible:not([aria-hidden="true"] *)'));
 }
+
+export function expectText(page: Page, text: string | RegExp) {
+  return expect(getVisibleText(page, text).first()).toBeVisible();
+}

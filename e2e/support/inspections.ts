@@ -2,14 +2,19 @@ import type { Page } from '@playwright/test';
 
 import { FakeDriveAccount } from '../../dev/fakeDrive';
 import type { CloudProvider } from '../../src/api/types';
-import { expect, getVisibleText, openApp, tapButton } from './app';
+import { expect, openApp, tapButton } from './app';
 import { SERVER_URLS } from './environment';
 import { createAdministrator } from './server';
 
-type OpenOptions = Omit<NonNullable<Parameters<typeof openApp>[1]>, 'login'> & { provider?: CloudProvider };
+type OpenOptions = Omit<NonNullable<Parameters<typeof openApp>[1]>, 'login'> & {
+  provider?: CloudProvider;
+};
 
 /** Opens the Log of a new station that is linked to a fake drive. */
-export async function openLinkedStation(page: Page, { provider = 'yandex', ...options }: OpenOptions = {}) {
+export async function openLinkedStation(
+  page: Page,
+  { provider = 'yandex', ...options }: OpenOptions = {},
+) {
   const login = await createAdministrator();
   const drive = await new FakeDriveAccount(SERVER_URLS, provider).linkStation(login);
   login.account = (await login.client.GET('/account')).data!;
@@ -40,15 +45,19 @@ export async function shootInspection(page: Page, plate: string) {
 }
 
 /** Creates an inspection through the app's services, where the screens are not the test's subject. */
-export function seedInspection(page: Page, plate: string, stage: number | 'accepted', note: string | null = null) {
+export function seedInspection(
+  page: Page,
+  plate: string,
+  stage: number | 'accepted',
+  note: string | null = null,
+) {
   return page.evaluate((options) => window.rakurs.addInspection(options), { plate, stage, note });
 }
 
 export async function openCard(page: Page, plate: string) {
-  await page.getByRole('button', { name: `Plate ${plate}` }).first().click();
+  await page
+    .getByRole('button', { name: `Plate ${plate}` })
+    .first()
+    .click();
   await expect(page.getByRole('heading', { name: 'Inspection', exact: true })).toBeVisible();
-}
-
-export function expectText(page: Page, text: string | RegExp) {
-  return expect(getVisibleText(page, text).first()).toBeVisible();
 }

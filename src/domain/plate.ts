@@ -1,4 +1,4 @@
-export const MIN_PLATE_LENGTH = 4;
+const MIN_PLATE_LENGTH = 4;
 export const MAX_PLATE_LENGTH = 12;
 
 const LATIN_LOOK_ALIKES = 'ABEKMHOPCTYX';

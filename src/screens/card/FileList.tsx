@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { Button, Card, Column, Divider, IconTile, Row, Section, Text } from '../../components/ui';
+import { useLinkOpener } from '../../components/ui/useLinkOpener';
 import { useMembership } from '../../contexts/MembershipContext';
 import { getDateDirectoryName, getFileName } from '../../domain/fileNames';
 import type { Inspection } from '../../domain/inspection';
@@ -10,6 +10,7 @@ import { useTranslation } from '../../i18n';
 export function FileList({ inspection }: { inspection: Inspection }): ReactElement | null {
   const t = useTranslation();
   const { station } = useMembership();
+  const { openInSystem } = useLinkOpener();
   const { photos, destinations, directoryName } = inspection;
   if (photos.length === 0) return null;
   return (
@@ -35,7 +36,7 @@ export function FileList({ inspection }: { inspection: Inspection }): ReactEleme
               icon="open-outline"
               variant="tinted"
               size="minimum"
-              onPress={() => void Linking.openURL(webUrl)}
+              onPress={() => openInSystem(webUrl)}
             />
           </Column>
         ))}

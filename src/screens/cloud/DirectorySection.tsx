@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { ListGroup, ListRow, Section } from '../../components/ui';
+import { useLinkOpener } from '../../components/ui/useLinkOpener';
 import { useTranslation } from '../../i18n';
-import { useLinkOpener } from '../subscription/useLinkOpener';
 import { RootDirectorySheet } from './RootDirectorySheet';
 import type { CloudLink } from './useCloudSettings';
 

@@ -11,6 +11,7 @@ import {
   Row,
   Text,
 } from '../../components/ui';
+import { useLinkOpener } from '../../components/ui/useLinkOpener';
 import { useDevice } from '../../contexts/AppContext';
 import { useMembership } from '../../contexts/MembershipContext';
 import { toStationTime } from '../../domain/stationTime';
@@ -18,7 +19,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../i18n';
 import { Countdown } from './Countdown';
 import { describePayment, type Payment } from './payments';
-import { useLinkOpener } from './useLinkOpener';
 
 interface PendingPaymentProps {
   payment: Payment;

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { Button, Column, Notice, Section, Text } from '../../components/ui';
+import { useLinkOpener } from '../../components/ui/useLinkOpener';
 import { useServices } from '../../contexts/AppContext';
 import { useMembership } from '../../contexts/MembershipContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -9,7 +10,6 @@ import { useTranslation } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
 import { getYearDiscountPercent, type Payment, type Plan, type PlanOffer } from './payments';
 import { PlanOption } from './PlanOption';
-import { useLinkOpener } from './useLinkOpener';
 import { useCachePayment } from './usePayments';
 
 interface PlanFormProps {

@@ -12,13 +12,13 @@ import {
   showToast,
   Text,
 } from '../../components/ui';
+import { useLinkOpener } from '../../components/ui/useLinkOpener';
 import { useServices } from '../../contexts/AppContext';
 import { useTranslation } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
 import { usePalette } from '../../theme';
 import { describePayment, type Payment } from './payments';
 import { useDateFormatter } from './useDateFormatter';
-import { useLinkOpener } from './useLinkOpener';
 
 export function ReceiptList({ payments }: { payments: Payment[] }): ReactElement {
   const { receipts } = useTranslation().subscription;

@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   offline: 'Offline',
   openSettings: 'Open settings',
+  linkFailed: 'Could not open the link on this phone',
   loadFailed: 'Could not load',
   rateLimited: (delay: string): string => `Too many tries. Try again in ${delay}.`,
   tabs: { log: 'Log', queue: 'Queue', subscription: 'Subscription', settings: 'Settings' },

@@ -57,7 +57,6 @@ export const subscription = {
     ask: 'Ask your administrator',
     hint: 'One subscription covers the whole station. Only the administrator can pay for it and open receipts.',
   },
-  linkFailed: 'Could not open the link on this phone',
   errors: {
     paymentGatewayUnavailable: 'The bank is not answering. Try again in a minute.',
   },

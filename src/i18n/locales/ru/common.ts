@@ -11,6 +11,7 @@ export const common: typeof english = {
   loading: 'Загрузка',
   offline: 'Нет сети',
   openSettings: 'Открыть настройки',
+  linkFailed: 'Не удалось открыть ссылку на этом телефоне',
   loadFailed: 'Не удалось загрузить',
   rateLimited: (delay) => `Слишком много попыток. Повторите через ${delay}.`,
   tabs: { log: 'Журнал', queue: 'Очередь', subscription: 'Подписка', settings: 'Настройки' },

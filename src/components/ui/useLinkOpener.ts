@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { showToast } from '../../components/ui';
 import { useTranslation } from '../../i18n';
+import { showToast } from './Toast';
 
 interface LinkOpener {
   openInBrowser(url: string): void;
@@ -12,7 +12,7 @@ interface LinkOpener {
 
 export function useLinkOpener(): LinkOpener {
   const t = useTranslation();
-  const reportFailure = (): void => showToast(t.subscription.linkFailed, 'danger');
+  const reportFailure = (): void => showToast(t.common.linkFailed, 'danger');
   return {
     openInBrowser: (url) => void openBrowserAsync(url).catch(reportFailure),
     openInSystem: (url) => void openURL(url).catch(reportFailure),

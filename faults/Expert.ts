@@ -35,9 +35,7 @@ export class Expert {
         await this.discardDraft(await this.captureDraft(plate, SLOTS.slice(0, 3), random));
 
       const entry = await this.captureDraft(plate, SLOTS, random);
-      await this.phone.performAction(({ editor }) => editor.acceptInspection(entry.id));
-      entry.state = 'accepted';
-      this.acceptedEntries.push(entry);
+      await this.acceptInspection(entry);
       followUps.push(this.reviseInspection(entry, random));
     }
     await Promise.all(followUps);
@@ -60,6 +58,16 @@ export class Expert {
       } while (this.faultCounter.drawFault('retake.draft', 0.04, random));
     }
     return entry;
+  }
+
+  private async acceptInspection(entry: LedgerEntry): Promise<void> {
+    await this.phone.performAction(async ({ editor, repository }) => {
+      // A draft that has lost a photo cannot be accepted, and is reported as missing from the drive.
+      if (repository.getInspections().get(entry.id)?.photos.length === SLOTS.length)
+        await editor.acceptInspection(entry.id);
+    });
+    entry.state = 'accepted';
+    this.acceptedEntries.push(entry);
   }
 
   private async discardDraft(entry: LedgerEntry): Promise<void> {

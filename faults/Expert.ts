@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type Slot, SLOTS } from '../src/domain/slots';
 import { computeSha256, takePicture } from './camera';
+import { injectLateWrite } from './driveFaults';
 import type { FaultCounter } from './FaultCounter';
 import type { LedgerEntry } from './Ledger';
 import type { Phone } from './Phone';
@@ -77,10 +78,17 @@ export class Expert {
 
   /** What may follow Accept: retakes of one slot from either phone, and a local deletion. */
   private async reviseInspection(entry: LedgerEntry, random: Random): Promise<void> {
-    const { phones } = this.station;
+    const { phones, drives, ledger } = this.station;
     const slot = random.pickItem(SLOTS);
     for (let count = random.pickItem([0, 0, 1, 1, 2, 3]); count > 0; count--) {
       await sleep(random.drawInteger(0, 3000));
+      if (count > 1 && random.drawBoolean(0.5))
+        await injectLateWrite(
+          drives[0]!,
+          ledger.getDrivePath(entry, slot),
+          this.faultCounter,
+          random,
+        );
       const retakingPhones = random.shuffleItems(phones).slice(0, random.pickItem([1, 1, 2]));
       await Promise.all(retakingPhones.map((phone) => this.retakePhoto(phone, entry, slot)));
     }

@@ -33,7 +33,8 @@ export async function runScenario(
   }
   // The phones' clocks run far ahead of the server's.
   await cluster.executeSql("UPDATE stations SET paid_until = now() + interval '100 years'");
-  void resumeDeliveriesForever(cluster, stations);
+  void skipDeliveryBackoffs(cluster);
+  void keepDrivesLinked(stations);
 
   console.log(`Running ${inspectionCount} inspections at ${stations.length} stations`);
   faultCounter.isInjectionEnabled = true;
@@ -74,10 +75,9 @@ async function runWorkload(
 }
 
 /** Relinking is the only thing that a person must do, so nobody presses Retry during recovery. */
-async function resumeDeliveriesForever(cluster: Cluster, stations: Station[]): Promise<never> {
+async function keepDrivesLinked(stations: Station[]): Promise<never> {
   for (;;) {
     await sleep(POLL_INTERVAL_MS);
-    await skipDeliveryBackoffs(cluster);
     // A fault can make a relink fail, and the administrator then tries again.
     await Promise.allSettled(stations.map((station) => station.linkDriveIfNeeded()));
   }

@@ -1,6 +1,4 @@
 /** The faults that occur on a schedule. Those of the network and the phones occur per operation. */
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { getInspectionStatus } from '../src/domain/status';
 import { advanceAppClock } from './appRuntime';
 import type { Cluster } from './Cluster';
@@ -10,8 +8,10 @@ import type { Phone } from './Phone';
 import type { Random } from './Random';
 import { destroyStoredPhotos, dropDatabaseConnections } from './serverFaults';
 import type { Station } from './Station';
+import { waitUntil } from './waitUntil';
 
-const FAULT_INTERVAL_MS = 250;
+/** Pacing by progress, not by time, gives a slow machine as many faults as a fast one. */
+const PHOTOS_PER_FAULT = 3;
 /** Longer than the phone keeps uploaded photos. */
 const CLOCK_JUMP_MS = 8 * 24 * 60 * 60_000;
 
@@ -45,15 +45,24 @@ export async function injectScheduledFaults(
     ),
   ];
 
+  let duePhotoCount = 0;
   while (faultCounter.isInjectionEnabled) {
     for (const runStep of random.shuffleItems(steps)) {
-      await sleep(FAULT_INTERVAL_MS);
+      duePhotoCount += PHOTOS_PER_FAULT;
+      await waitUntil(
+        () => countKeptPhotos(stations) >= duePhotoCount || !faultCounter.isInjectionEnabled,
+        Infinity,
+      );
       await runStep();
     }
   }
   for (const drive of stations.flatMap(({ drives }) => drives)) {
     await clearDriveFaults(drive, faultCounter);
   }
+}
+
+function countKeptPhotos(stations: Station[]): number {
+  return stations.reduce((total, { ledger }) => total + ledger.keptPhotosBySha256.size, 0);
 }
 
 /** Returns the number of times that Retry was pressed. */

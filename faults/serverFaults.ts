@@ -30,12 +30,19 @@ export async function destroyStoredPhotos(cluster: Cluster, random: Random): Pro
   return results.filter(({ status }) => status === 'fulfilled').length;
 }
 
-/** Ends the backoff of each failed delivery. A lease, and the wait for a new link, stay as they are. */
+/**
+ * Ends the backoff of each failed delivery, until the database is dropped. A lease, and the wait for
+ * a new link, stay as they are.
+ */
 export async function skipDeliveryBackoffs(cluster: Cluster): Promise<void> {
   await cluster.executeSql(
-    `UPDATE delivery_jobs SET due_at = now() WHERE inspection_id IN (
-       SELECT inspection_id FROM delivery_jobs WHERE lease_id IS NULL AND due_at > now()
-       FOR UPDATE SKIP LOCKED
-     )`,
+    `DO $$ BEGIN LOOP
+       PERFORM pg_sleep(0.5);
+       UPDATE delivery_jobs SET due_at = now() WHERE inspection_id IN (
+         SELECT inspection_id FROM delivery_jobs WHERE lease_id IS NULL AND due_at > now()
+         FOR UPDATE SKIP LOCKED
+       );
+       COMMIT;
+     END LOOP; END $$`,
   );
 }

@@ -6,10 +6,10 @@ use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::authorship::{lock_author_stations, record_author_removal};
 use crate::auth::{Administrator, Caller, Role};
 use crate::events::{Event, publish_event};
 use crate::http::{ApiResult, ErrorCode, Json, Problem};
-use crate::inspections::{lock_station, record_changes};
 use crate::photos::count_undelivered_photos;
 use crate::state::AppState;
 
@@ -50,50 +50,40 @@ pub(super) async fn delete_account(
     caller: Caller,
     Json(request): Json<AccountDeletionRequest>,
 ) -> ApiResult<StatusCode> {
+    let administered_station_id = caller
+        .station_id
+        .filter(|_| caller.role == Some(Role::Admin));
     let mut transaction = state.pool.begin().await?;
+    let user_ids = sqlx::query_scalar!(
+        "SELECT user_id FROM users WHERE user_id = $1 OR station_id = $2",
+        caller.user_id,
+        administered_station_id,
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    lock_author_stations(&mut transaction, &user_ids).await?;
+    if let Some(station_id) = administered_station_id {
+        let typed_name = request.station_name.as_deref();
+        mark_station_deleted(&mut transaction, station_id, typed_name).await?;
+    }
     if let Some(station_id) = caller.station_id {
-        if caller.role == Some(Role::Admin) {
-            delete_station(
-                &mut transaction,
-                station_id,
-                request.station_name.as_deref(),
-            )
-            .await?;
-        } else {
-            record_author_removal(&mut transaction, station_id, caller.user_id).await?;
-        }
         publish_event(&mut *transaction, station_id, Event::SessionsRevoked).await?;
     }
-    sqlx::query!("DELETE FROM users WHERE user_id = $1", caller.user_id)
-        .execute(&mut *transaction)
-        .await?;
+    record_author_removal(&mut transaction, &user_ids).await?;
+    // `user_ids` lacks an expert who joined just before the station was locked.
+    sqlx::query!(
+        "DELETE FROM users WHERE user_id = $1 OR station_id = $2",
+        caller.user_id,
+        administered_station_id,
+    )
+    .execute(&mut *transaction)
+    .await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
-/// Makes phones reload the inspections whose cached copies contain the address of `user_id`.
-async fn record_author_removal(
-    transaction: &mut PgConnection,
-    station_id: Uuid,
-    user_id: Uuid,
-) -> sqlx::Result<()> {
-    lock_station(transaction, station_id).await?;
-    let inspection_ids = sqlx::query_scalar!(
-        "SELECT inspection_id FROM inspections
-         WHERE station_id = $1 AND accepted_at IS NOT NULL AND (
-             expert_id = $2
-             OR inspection_id IN (SELECT inspection_id FROM photos WHERE author_id = $2)
-         )",
-        station_id,
-        user_id,
-    )
-    .fetch_all(&mut *transaction)
-    .await?;
-    record_changes(transaction, station_id, &inspection_ids).await
-}
-
-/// Marks the station for the purge job, and deletes its members.
-async fn delete_station(
+/// Schedules the station for the purge job. Fails unless `typed_name` matches its name.
+async fn mark_station_deleted(
     transaction: &mut PgConnection,
     station_id: Uuid,
     typed_name: Option<&str>,
@@ -110,9 +100,6 @@ async fn delete_station(
             "stationName does not match the station's name",
         ));
     }
-    sqlx::query!("DELETE FROM users WHERE station_id = $1", station_id)
-        .execute(transaction)
-        .await?;
     Ok(())
 }
 

@@ -1,6 +1,7 @@
 //! The signed-in user's account, and its deletion.
 
 mod account;
+mod authorship;
 mod deletion;
 mod purge;
 

@@ -3,7 +3,7 @@
 use axum::extract::State;
 use axum::http::StatusCode;
 
-use super::ClientId;
+use super::{ClientId, lock_station};
 use crate::auth::{Member, Role};
 use crate::http::{ApiResult, ErrorCode, Path, Problem};
 use crate::state::AppState;
@@ -16,6 +16,7 @@ pub(super) async fn delete_draft(
     Path(id): Path<ClientId>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
+    lock_station(&mut transaction, member.station_id).await?;
     let inspection = sqlx::query!(
         "SELECT expert_id, accepted_at FROM inspections
          WHERE station_id = $1 AND inspection_id = $2
@@ -50,9 +51,13 @@ pub(super) async fn delete_draft(
 
 /// The phone still has such a draft, and sends it again when it next finds it missing.
 pub async fn purge_stale_drafts(state: AppState) -> anyhow::Result<()> {
+    // The join takes the lock of `lock_station`, so no upsert in progress loses its photos.
     sqlx::query!(
-        "DELETE FROM inspections
-         WHERE accepted_at IS NULL AND updated_at < now() - interval '30 days'"
+        "DELETE FROM inspections WHERE inspection_id IN (
+             SELECT inspection_id FROM inspections JOIN stations USING (station_id)
+             WHERE accepted_at IS NULL AND updated_at < now() - interval '30 days'
+             FOR NO KEY UPDATE SKIP LOCKED
+         )"
     )
     .execute(&state.pool)
     .await?;

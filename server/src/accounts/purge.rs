@@ -20,6 +20,7 @@ pub async fn purge_deleted_stations(state: AppState) -> anyhow::Result<()> {
 /// The row is deleted last, so that the next run repeats a purge that failed or was interrupted.
 async fn purge_station(state: &AppState, station_id: Uuid) -> anyhow::Result<()> {
     cloud::revoke_link(state, station_id).await?;
+    cloud::delete_station_items(&state.pool, station_id).await?;
     photos::delete_station_files(state, station_id).await?;
     sqlx::query!("DELETE FROM stations WHERE station_id = $1", station_id)
         .execute(&state.pool)

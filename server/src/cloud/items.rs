@@ -2,6 +2,7 @@
 //! Drive, prevents duplicates.
 
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use super::session::Session;
 
@@ -97,6 +98,23 @@ pub async fn expire_reservations(pool: &PgPool) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE drive_items SET state = 'missing'
          WHERE state = 'reserved' AND saved_at < now() - interval '1 day'",
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+/// Deletes a station's rows. Another station's directory that was their parent becomes `Adopted`,
+/// so that its children are found by a search instead of being duplicated.
+pub async fn delete_station_items(pool: &PgPool, station_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH deleted AS (
+             DELETE FROM drive_items WHERE station_id = $1 RETURNING account_key, parent_id
+         )
+         UPDATE drive_items SET state = 'adopted'
+         WHERE state = 'created' AND station_id <> $1
+           AND (account_key, remote_id) IN (SELECT account_key, parent_id FROM deleted)",
+        station_id,
     )
     .execute(pool)
     .await?;

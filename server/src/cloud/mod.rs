@@ -24,6 +24,7 @@ mod yandex;
 pub use config::CloudConfig;
 pub use drive::{Drive, FileUpload, WriteReport, open_drive};
 pub use error::DriveError;
+pub use items::delete_station_items;
 pub use link::CloudLinkState;
 pub use provider::CloudProvider;
 pub use refresh::refresh_yandex_links;

@@ -30,7 +30,7 @@ pub fn classify_api_error(status: StatusCode, body: &Value) -> CloudError {
 pub fn classify_transfer_error(status: StatusCode, _: &Value) -> CloudError {
     let kind = match status.as_u16() {
         // A link works once, so the next attempt requests a new one.
-        404 | 409 | 412 | 429 => ErrorKind::Transient,
+        404 | 409 | 412 | 423 | 429 => ErrorKind::Transient,
         507 => ErrorKind::Full,
         _ => ErrorKind::from_status(status),
     };

@@ -13,7 +13,7 @@ use crate::mail::Mailer;
 use crate::state::{AppState, Dependencies};
 use crate::{database, delivery, http, scheduler};
 
-/// Uploads resume and delivery leases expire, so work that outlasts this is safe to abandon.
+/// Uploads resume and delivery leases expire, so work that exceeds this timeout is safe to cancel.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 /// A running server: the HTTP API and its background tasks.

@@ -7,7 +7,6 @@ use secrecy::ExposeSecret;
 use url::Url;
 use uuid::Uuid;
 
-use crate::cloud::CloudConfig;
 use crate::config::Config;
 
 const MIN_SECRET_KEY_LENGTH: usize = 32;
@@ -22,37 +21,26 @@ pub fn validate_production_config(config: &Config) -> anyhow::Result<()> {
         config.public_url.scheme() == "https" && config.public_url.path() == "/",
         "PUBLIC_URL must be an https URL without a path, such as https://api.example.com"
     );
-    for (name, url) in [
-        ("GOOGLE_API_URL", &config.cloud.google_api_url),
-        ("GOOGLE_OAUTH_URL", &config.cloud.google_oauth_url),
-        ("PAYMENT_GATEWAY_URL", &config.billing.payment_gateway_url),
-        ("YANDEX_API_URL", &config.cloud.yandex_api_url),
-        ("YANDEX_OAUTH_URL", &config.cloud.yandex_oauth_url),
-    ] {
-        ensure!(
-            is_https_or_loopback(url),
-            "{name} must be an https URL, or an http URL on localhost"
-        );
-    }
+    validate_service_urls(config)?;
     let gateway_token = config.billing.payment_gateway_token.expose_secret();
     ensure!(
         !gateway_token.is_empty() && gateway_token.bytes().all(|byte| byte.is_ascii_graphic()),
         "PAYMENT_GATEWAY_TOKEN must be one or more ASCII characters without spaces"
     );
-    validate_cloud_config(&config.cloud)?;
     let photo_directory = &config.photos.photo_directory;
     write_probe_file(photo_directory)
         .with_context(|| format!("PHOTO_DIRECTORY {photo_directory:?} is not writable"))
 }
 
-fn validate_cloud_config(config: &CloudConfig) -> anyhow::Result<()> {
+fn validate_service_urls(config: &Config) -> anyhow::Result<()> {
     for (variable_name, url) in [
-        ("YANDEX_OAUTH_URL", &config.yandex_oauth_url),
-        ("YANDEX_API_URL", &config.yandex_api_url),
-        ("YANDEX_WEB_URL", &config.yandex_web_url),
-        ("GOOGLE_AUTHORIZE_URL", &config.google_authorize_url),
-        ("GOOGLE_OAUTH_URL", &config.google_oauth_url),
-        ("GOOGLE_API_URL", &config.google_api_url),
+        ("YANDEX_OAUTH_URL", &config.cloud.yandex_oauth_url),
+        ("YANDEX_API_URL", &config.cloud.yandex_api_url),
+        ("YANDEX_WEB_URL", &config.cloud.yandex_web_url),
+        ("GOOGLE_AUTHORIZE_URL", &config.cloud.google_authorize_url),
+        ("GOOGLE_OAUTH_URL", &config.cloud.google_oauth_url),
+        ("GOOGLE_API_URL", &config.cloud.google_api_url),
+        ("PAYMENT_GATEWAY_URL", &config.billing.payment_gateway_url),
     ] {
         ensure!(
             is_https_or_loopback(url),

@@ -24,21 +24,25 @@ pub(super) struct NewPayment {
 #[utoipa::path(post, path = "/payments", request_body = NewPayment, responses((status = OK, body = Payment)))]
 pub(super) async fn create_payment(
     State(state): State<AppState>,
-    Administrator(member): Administrator,
+    Administrator(administrator): Administrator,
     Json(NewPayment { plan }): Json<NewPayment>,
 ) -> ApiResult<Json<Payment>> {
-    let pending_payment = load_payments(&state.pool, member.station_id, None)
+    let pending_payment = load_payments(&state.pool, administrator.station_id, None)
         .await?
         .into_iter()
         .find(|payment| payment.plan == plan && payment.status == PaymentStatus::Pending);
     match pending_payment {
         Some(payment) => Ok(Json(payment)),
-        None => Ok(Json(register_payment(&state, member, plan).await?)),
+        None => Ok(Json(register_payment(&state, administrator, plan).await?)),
     }
 }
 
-async fn register_payment(state: &AppState, member: Member, plan: Plan) -> ApiResult<Payment> {
-    let station = load_station(&state.pool, member.station_id, member.role).await?;
+async fn register_payment(
+    state: &AppState,
+    administrator: Member,
+    plan: Plan,
+) -> ApiResult<Payment> {
+    let station = load_station(&state.pool, administrator.station_id, administrator.role).await?;
     let order = GatewayOrder {
         order_id: Uuid::new_v4(),
         amount_kopecks: plan.get_price_kopecks(&state.config.billing),
@@ -49,7 +53,7 @@ async fn register_payment(state: &AppState, member: Member, plan: Plan) -> ApiRe
     };
     let gateway_payment = gateway::create_payment(state, &order).await?;
     // After a conflict with a concurrent request, the no-op update returns that request's row.
-    // Nobody learns this order's `pay_url`, so it expires unpaid.
+    // This order's `pay_url` is then never returned, so the order expires unpaid.
     let payment_id = sqlx::query_scalar!(
         "INSERT INTO payments
              (payment_id, station_id, plan, amount_kopecks, sbp_payment_id, pay_url, expires_at)
@@ -73,9 +77,9 @@ async fn register_payment(state: &AppState, member: Member, plan: Plan) -> ApiRe
 #[utoipa::path(get, path = "/payments", responses((status = OK, body = Vec<Payment>)))]
 pub(super) async fn list_payments(
     State(state): State<AppState>,
-    Administrator(member): Administrator,
+    Administrator(administrator): Administrator,
 ) -> ApiResult<Json<Vec<Payment>>> {
-    let payments = load_payments(&state.pool, member.station_id, None).await?;
+    let payments = load_payments(&state.pool, administrator.station_id, None).await?;
     Ok(Json(payments))
 }
 
@@ -88,16 +92,16 @@ pub(super) async fn list_payments(
 )]
 pub(super) async fn get_payment(
     State(state): State<AppState>,
-    Administrator(member): Administrator,
+    Administrator(administrator): Administrator,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Payment>> {
-    let payment = load_payment(&state.pool, member.station_id, id).await?;
+    let payment = load_payment(&state.pool, administrator.station_id, id).await?;
     let awaits_receipt = payment.status == PaymentStatus::Paid && !payment.is_receipt_ready;
     if payment.status != PaymentStatus::Pending && !awaits_receipt {
         return Ok(Json(payment));
     }
     reconcile_payment(&state, &payment).await?;
     Ok(Json(
-        load_payment(&state.pool, member.station_id, id).await?,
+        load_payment(&state.pool, administrator.station_id, id).await?,
     ))
 }

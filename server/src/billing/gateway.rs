@@ -15,6 +15,7 @@ use uuid::Uuid;
 use super::PaymentStatus;
 use crate::http::{ErrorCode, Problem};
 use crate::state::AppState;
+use crate::urls::build_url;
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
 
@@ -85,11 +86,7 @@ pub async fn fetch_receipt(
 
 fn build_request(state: &AppState, method: Method, path_segments: &[&str]) -> RequestBuilder {
     let config = &state.config.billing;
-    let mut url = config.payment_gateway_url.clone();
-    url.path_segments_mut()
-        .expect("PAYMENT_GATEWAY_URL is an HTTP URL")
-        .pop_if_empty()
-        .extend(path_segments);
+    let url = build_url(&config.payment_gateway_url, path_segments, &[]);
     state
         .http_client
         .request(method, url)

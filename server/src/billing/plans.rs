@@ -65,9 +65,9 @@ impl Plan {
 #[utoipa::path(get, path = "/plans", responses((status = OK, body = Vec<PlanOffer>)))]
 pub(super) async fn list_plans(
     State(state): State<AppState>,
-    Administrator(member): Administrator,
+    Administrator(administrator): Administrator,
 ) -> ApiResult<Json<Vec<PlanOffer>>> {
-    let station = load_station(&state.pool, member.station_id, member.role).await?;
+    let station = load_station(&state.pool, administrator.station_id, administrator.role).await?;
     let mut offers = Vec::new();
     for plan in [Plan::Month, Plan::Year] {
         offers.push(PlanOffer {

@@ -53,10 +53,10 @@ pub(super) struct ReceiptQuery {
 )]
 pub(super) async fn get_receipt_url(
     State(state): State<AppState>,
-    Administrator(member): Administrator,
+    Administrator(administrator): Administrator,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<ReceiptLink>> {
-    let payment = load_payment(&state.pool, member.station_id, id).await?;
+    let payment = load_payment(&state.pool, administrator.station_id, id).await?;
     if !payment.is_receipt_ready {
         let detail = format!("payment {id} has no receipt yet");
         return Err(Problem::new(ErrorCode::ReceiptNotReady, detail));

@@ -20,7 +20,7 @@ impl Backoff {
     pub fn new(config: &CloudConfig) -> Self {
         Self {
             delay: INITIAL_DELAY,
-            retry_period: config.retry_period(),
+            retry_period: config.get_retry_period(),
             deadline: None,
         }
     }

@@ -14,6 +14,7 @@ pub struct CloudConfig {
     pub app_redirect_url: Url,
     /// The timeout of one request to a drive.
     #[arg(long, env = "DRIVE_TIMEOUT_SECONDS", default_value_t = 60)]
+    #[arg(value_parser = clap::value_parser!(u64).range(1..))]
     pub drive_timeout_seconds: u64,
     /// How long a lock, a rate limit or an uncommitted upload is awaited before it costs an attempt.
     #[arg(long, env = "DRIVE_RETRY_PERIOD_SECONDS", default_value_t = 20)]
@@ -83,11 +84,11 @@ pub struct CloudConfig {
 }
 
 impl CloudConfig {
-    pub(super) fn request_timeout(&self) -> Duration {
+    pub(super) fn get_request_timeout(&self) -> Duration {
         Duration::from_secs(self.drive_timeout_seconds)
     }
 
-    pub(super) fn retry_period(&self) -> Duration {
+    pub(super) fn get_retry_period(&self) -> Duration {
         Duration::from_secs(self.drive_retry_period_seconds)
     }
 }

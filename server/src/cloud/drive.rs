@@ -67,7 +67,7 @@ impl Drive {
         files: &[FileUpload],
     ) -> Result<WriteReport, DriveError> {
         let session = self.open_session().await?;
-        let api = self.provider.api();
+        let api = self.provider.get_api();
         let mut outcome = api.write_files(&session, directory_path, files).await;
         // Each pass discovers at most one lost level: a directory of the path, or the files.
         for _ in 0..=directory_path.len() {
@@ -101,14 +101,14 @@ impl Drive {
         let session = self.open_session().await?;
         Ok(self
             .provider
-            .api()
+            .get_api()
             .download_file(&session, remote_id)
             .await?)
     }
 
     pub(super) async fn fetch_account(&self) -> Result<DriveAccount, DriveError> {
         let session = self.open_session().await?;
-        let api = self.provider.api();
+        let api = self.provider.get_api();
         let url = api.build_account_url(&self.state.config.cloud);
         let response = session
             .send_request(self.state.http_client.get(url))
@@ -133,7 +133,7 @@ fn infer_link_state(outcome: &WriteOutcome) -> Option<CloudLinkState> {
     has_written_file.then_some(CloudLinkState::Linked)
 }
 
-/// An item that is still missing after its recreation is an inconsistency that a later call outlasts.
+/// An item that is still missing after its recreation is a transient inconsistency of the drive.
 fn convert_write_error(error: CloudError) -> DriveError {
     if error.requires_recreation() {
         return DriveError::Transient(error.detail);

@@ -11,9 +11,10 @@ use uuid::Uuid;
 
 use super::CloudProvider;
 use super::error::{CloudError, CloudResult, ErrorKind};
-use super::transport::{Transport, build_url};
+use super::transport::Transport;
 use crate::config::compute_hmac;
 use crate::state::AppState;
+use crate::urls::build_url;
 
 const VERIFIER_KEY_PURPOSE: &str = "cloud-code-verifier";
 
@@ -47,7 +48,7 @@ pub struct OAuth<'a> {
 impl<'a> OAuth<'a> {
     pub fn new(state: &'a AppState, provider: CloudProvider) -> CloudResult<Self> {
         let client = provider
-            .api()
+            .get_api()
             .build_oauth_client(&state.config.cloud)
             .filter(|client| !client.id.is_empty() && !client.secret.expose_secret().is_empty())
             .ok_or_else(|| {
@@ -66,7 +67,7 @@ impl<'a> OAuth<'a> {
     pub fn build_consent_url(&self, station_id: Uuid, oauth_state: Uuid) -> Url {
         let code_challenge =
             BASE64_URL_SAFE_NO_PAD.encode(Sha256::digest(self.derive_verifier(oauth_state)));
-        let provider_parameters = self.provider.api().list_consent_parameters(station_id);
+        let provider_parameters = self.provider.get_api().list_consent_parameters(station_id);
         let mut url = self.client.authorize_url.clone();
         url.query_pairs_mut()
             .append_pair("response_type", "code")

@@ -34,7 +34,7 @@ impl CloudProvider {
         }
     }
 
-    pub(super) fn api(self) -> &'static dyn DriveApi {
+    pub(super) fn get_api(self) -> &'static dyn DriveApi {
         match self {
             Self::Yandex => &YandexDisk,
             Self::Google => &GoogleDrive,

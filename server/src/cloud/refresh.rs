@@ -95,7 +95,7 @@ async fn store_tokens(state: &AppState, link: &Link, tokens: &Tokens) -> sqlx::R
 async fn acquire_lease(state: &AppState, link: &Link) -> sqlx::Result<bool> {
     let config = &state.config.cloud;
     // Covers the request, its retries, and the retries of `store_tokens`.
-    let lease_duration = config.request_timeout() + 2 * config.retry_period();
+    let lease_duration = config.get_request_timeout() + 2 * config.get_retry_period();
     let update = sqlx::query!(
         "UPDATE cloud_links SET refresh_lease_expires_at = now() + make_interval(secs => $3)
          WHERE station_id = $1 AND token_id = $2 AND state <> 'relink_required'

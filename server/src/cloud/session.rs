@@ -8,8 +8,9 @@ use super::encryption::decrypt_secret;
 use super::error::{CloudResult, ErrorKind};
 use super::link::{Link, record_rejection};
 use super::refresh::refresh_link;
-use super::transport::{Transport, build_url};
+use super::transport::Transport;
 use crate::state::AppState;
+use crate::urls::build_url;
 
 /// Authorizes the concurrent requests of one call to a drive.
 pub struct Session<'a> {
@@ -40,7 +41,10 @@ impl<'a> Session<'a> {
         segments: &[&str],
         parameters: &[(&str, &str)],
     ) -> RequestBuilder {
-        let base_url = self.provider.api().get_base_url(&self.state.config.cloud);
+        let base_url = self
+            .provider
+            .get_api()
+            .get_base_url(&self.state.config.cloud);
         let url = build_url(base_url, segments, parameters);
         self.state.http_client.request(method, url)
     }

@@ -8,7 +8,6 @@ use reqwest::{RequestBuilder, Response, StatusCode};
 use secrecy::{ExposeSecret, SecretString};
 use serde_json::Value;
 use tokio::time::Instant;
-use url::Url;
 
 use super::backoff::Backoff;
 use super::error::{CloudError, CloudResult, ErrorKind};
@@ -34,7 +33,7 @@ impl<'a> Transport<'a> {
         request: &RequestBuilder,
         access_token: &SecretString,
     ) -> CloudResult<Response> {
-        let api = self.provider.api();
+        let api = self.provider.get_api();
         let request = api.authorize_request(clone_request(request)?, access_token.expose_secret());
         self.send_request(request, |status, body| api.classify_error(status, body))
             .await
@@ -46,7 +45,7 @@ impl<'a> Transport<'a> {
         request: RequestBuilder,
         classify_error: impl Fn(StatusCode, &Value) -> CloudError,
     ) -> CloudResult<Response> {
-        let request = request.timeout(self.config.request_timeout());
+        let request = request.timeout(self.config.get_request_timeout());
         let mut backoff = Backoff::new(self.config);
         loop {
             let response = clone_request(&request)?.send().await?;
@@ -80,21 +79,6 @@ impl<'a> Transport<'a> {
         *last_retry_at = Instant::now().max(*last_retry_at) + interval;
         *last_retry_at
     }
-}
-
-/// Appends `segments` and `parameters` to `base_url`, each percent-encoded.
-pub fn build_url(base_url: &Url, segments: &[&str], parameters: &[(&str, &str)]) -> Url {
-    let mut url = base_url.clone();
-    url.path_segments_mut()
-        .expect("a provider's URL has a path")
-        .pop_if_empty()
-        .extend(segments);
-    let query = url::form_urlencoded::Serializer::new(String::new())
-        .extend_pairs(parameters)
-        .finish();
-    // Form encoding writes a space as `+`, which Yandex is not documented to decode.
-    url.set_query(Some(query.replace('+', "%20").as_str()).filter(|query| !query.is_empty()));
-    url
 }
 
 fn clone_request(request: &RequestBuilder) -> CloudResult<RequestBuilder> {

@@ -33,7 +33,7 @@ impl Problem {
     pub fn new(code: ErrorCode, detail: impl Into<String>) -> Self {
         Self {
             code,
-            status: code.status().as_u16(),
+            status: code.get_status().as_u16(),
             detail: detail.into(),
             received_bytes: None,
             retry_after_seconds: None,
@@ -85,6 +85,12 @@ impl IntoResponse for Problem {
             .retry_after_seconds
             .map(|seconds| [(RETRY_AFTER, seconds)]);
         let content_type = [(CONTENT_TYPE, PROBLEM_CONTENT_TYPE)];
-        (self.code.status(), content_type, retry_after, Json(self)).into_response()
+        (
+            self.code.get_status(),
+            content_type,
+            retry_after,
+            Json(self),
+        )
+            .into_response()
     }
 }

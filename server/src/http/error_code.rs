@@ -45,7 +45,7 @@ pub enum ErrorCode {
 }
 
 impl ErrorCode {
-    pub fn status(self) -> StatusCode {
+    pub fn get_status(self) -> StatusCode {
         use ErrorCode::*;
         match self {
             InvalidRequest

@@ -31,6 +31,7 @@ pub struct PhotoConfig {
     pub station_storage_limit_bytes: i64,
     /// An upload that sends no byte for this long is ended.
     #[arg(long, env = "UPLOAD_IDLE_TIMEOUT_SECONDS", default_value_t = 60)]
+    #[arg(value_parser = clap::value_parser!(u64).range(1..))]
     pub upload_idle_timeout_seconds: u64,
 }
 

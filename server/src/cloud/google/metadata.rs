@@ -1,4 +1,4 @@
-//! Creates and reads items, and keeps their stored state in step with what the drive answers.
+//! Creates and reads items, and keeps their stored state consistent with the drive's responses.
 
 use reqwest::{Method, RequestBuilder};
 use serde::Deserialize;

@@ -20,8 +20,8 @@ use super::error::{CloudError, CloudResult};
 use super::oauth::OAuthClient;
 use super::provider::{DriveAccount, DriveApi, WriteOutcome};
 use super::session::Session;
-use super::transport::build_url;
 use super::{CloudConfig, FileUpload, WriteReport};
+use crate::urls::build_url;
 
 const DIRECTORY_MIME_TYPE: &str = "application/vnd.google-apps.folder";
 const PHOTO_MIME_TYPE: &str = "image/jpeg";

@@ -14,13 +14,13 @@ use crate::http::{ApiResult, Json, Query};
 use crate::state::AppState;
 
 #[derive(Deserialize, ToSchema)]
-pub struct CloudAuthorizationRequest {
+pub(super) struct CloudAuthorizationRequest {
     provider: CloudProvider,
 }
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct CloudAuthorization {
+pub(super) struct CloudAuthorization {
     /// The provider's consent page. It can be completed once, within 30 minutes.
     authorization_url: String,
 }
@@ -28,7 +28,7 @@ pub struct CloudAuthorization {
 /// Starts linking a drive.
 #[utoipa::path(post, path = "/cloud/authorizations", request_body = CloudAuthorizationRequest,
     responses((status = OK, body = CloudAuthorization)))]
-pub async fn create_cloud_authorization(
+pub(super) async fn create_cloud_authorization(
     State(state): State<AppState>,
     Administrator(administrator): Administrator,
     Json(request): Json<CloudAuthorizationRequest>,
@@ -50,7 +50,7 @@ pub async fn create_cloud_authorization(
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-pub struct CallbackQuery {
+pub(super) struct CallbackQuery {
     state: Option<String>,
     #[param(value_type = Option<String>)]
     code: Option<SecretString>,
@@ -64,7 +64,7 @@ pub struct CallbackQuery {
     status = SEE_OTHER,
     description = "The query has `completionCode`, or `error`: `denied`, `expired` or `failed`.",
 )))]
-pub async fn receive_cloud_callback(
+pub(super) async fn receive_cloud_callback(
     State(state): State<AppState>,
     Query(query): Query<CallbackQuery>,
 ) -> ApiResult<Redirect> {

@@ -17,11 +17,12 @@ use crate::cloud::transport::Transport;
 use crate::delivery::requeue_station_deliveries;
 use crate::events::{Event, publish_event};
 use crate::http::{ApiResult, ErrorCode, Json, Problem};
+use crate::inspections::lock_station;
 use crate::state::AppState;
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct CloudLinkRequest {
+pub(super) struct CloudLinkRequest {
     completion_code: Uuid,
 }
 
@@ -35,7 +36,7 @@ struct NewLink {
 /// Links the drive that the caller has authorized, replacing the station's current link.
 #[utoipa::path(post, path = "/cloud/link", request_body = CloudLinkRequest,
     responses((status = OK, body = CloudSettings)))]
-pub async fn complete_cloud_link(
+pub(super) async fn complete_cloud_link(
     State(state): State<AppState>,
     Administrator(administrator): Administrator,
     Json(request): Json<CloudLinkRequest>,
@@ -99,16 +100,17 @@ async fn fetch_account(
     let config = &state.config.cloud;
     let request = state
         .http_client
-        .get(provider.api().build_account_url(config));
+        .get(provider.get_api().build_account_url(config));
     let response = Transport::new(config, provider)
         .send_with_token(&request, &tokens.access_token)
         .await?;
-    provider.api().parse_account(response).await
+    provider.get_api().parse_account(response).await
 }
 
 async fn store_link(state: &AppState, station_id: Uuid, link: &NewLink) -> ApiResult<()> {
     let refresh_token = link.tokens.refresh_token.as_ref();
     let mut transaction = state.pool.begin().await?;
+    lock_station(&mut transaction, station_id).await?;
     sqlx::query!(
         "INSERT INTO cloud_links (station_id, provider, account_key, account_label,
                                   encrypted_access_token, encrypted_refresh_token, expires_at)

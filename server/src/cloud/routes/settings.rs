@@ -21,7 +21,7 @@ const DRIVE_DETAILS_TIMEOUT: Duration = Duration::from_secs(8);
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct CloudSettings {
+pub(super) struct CloudSettings {
     /// The providers that this server is registered with.
     offered_providers: Vec<CloudProvider>,
     root_directory: String,
@@ -61,7 +61,7 @@ struct CloudSpace {
 
 /// Returns the offered providers and the station's link.
 #[utoipa::path(get, path = "/cloud", responses((status = OK, body = CloudSettings)))]
-pub async fn get_cloud_settings(
+pub(super) async fn get_cloud_settings(
     State(state): State<AppState>,
     Administrator(administrator): Administrator,
 ) -> ApiResult<Json<CloudSettings>> {
@@ -72,7 +72,7 @@ pub async fn get_cloud_settings(
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct RootDirectoryRequest {
+pub(super) struct RootDirectoryRequest {
     /// One name of at most 100 characters, without `/`, `\` or `:`.
     root_directory: String,
 }
@@ -80,7 +80,7 @@ pub struct RootDirectoryRequest {
 /// Sets the directory for later inspections. Files already on the drive stay where they are.
 #[utoipa::path(put, path = "/cloud/root-directory", request_body = RootDirectoryRequest,
     responses((status = OK, body = CloudSettings)))]
-pub async fn update_root_directory(
+pub(super) async fn update_root_directory(
     State(state): State<AppState>,
     Administrator(administrator): Administrator,
     Json(request): Json<RootDirectoryRequest>,
@@ -104,7 +104,7 @@ pub async fn update_root_directory(
     Ok(Json(load_cloud_settings(&state, station_id).await?))
 }
 
-pub async fn load_cloud_settings(
+pub(super) async fn load_cloud_settings(
     state: &AppState,
     station_id: Uuid,
 ) -> sqlx::Result<CloudSettings> {

@@ -18,8 +18,8 @@ use super::error::{CloudError, CloudResult};
 use super::oauth::OAuthClient;
 use super::provider::{DriveAccount, DriveApi, WriteOutcome, has_error};
 use super::session::Session;
-use super::transport::build_url;
 use super::{CloudConfig, FileUpload};
+use crate::urls::build_url;
 
 pub struct YandexDisk;
 

@@ -7,8 +7,8 @@ use crate::cloud::backoff::Backoff;
 use crate::cloud::error::{CloudError, CloudResult, ErrorKind};
 use crate::cloud::provider::WriteOutcome;
 use crate::cloud::session::Session;
-use crate::cloud::transport::build_url;
 use crate::cloud::{CloudConfig, FileUpload, WriteReport};
+use crate::urls::build_url;
 
 const LISTING_FIELDS: &str = "path,_embedded.items.name,_embedded.items.sha256";
 /// Far above eight, because the account's owner may add files of their own.

@@ -2,6 +2,7 @@ use std::path::{Path, PathBuf};
 
 use rakurs_server::accounts::purge_deleted_stations;
 use rakurs_server::auth::purge_expired_codes;
+use rakurs_server::auth::sessions::create_session;
 use rakurs_server::rate_limit::purge_expired_counters;
 use serde_json::json;
 
@@ -9,15 +10,6 @@ use crate::support::{EventSocket, PopulatedStation, TestApp, TestClient, start_w
 
 async fn delete_user(user: &TestClient) {
     user.post("/account/deletion", &json!({}))
-        .await
-        .expect_success();
-}
-
-/// Confirms with `ПТО «Северный»` as a user would type it.
-async fn delete_station(administrator: &TestClient) {
-    let body = json!({ "stationName": " пто \"северный\"" });
-    administrator
-        .post("/account/deletion", &body)
         .await
         .expect_success();
 }
@@ -52,21 +44,61 @@ async fn no_row_refers_to_a_deleted_expert() {
     assert_eq!(rows, [""; 0]);
 }
 
+/// Asserts that `delete_author` puts the expert's inspection in the change feed, without an author.
+async fn assert_author_removal_is_synchronized(
+    station: &PopulatedStation,
+    delete_author: impl Future<Output = ()>,
+) {
+    let administrator = &station.administrator;
+    let log = administrator.get("/inspections").await.expect_success();
+
+    delete_author.await;
+
+    let path = format!("/inspections?changedSince={}", log["changeCursor"]);
+    let changes = administrator.get(&path).await.expect_success();
+    assert_eq!(changes["items"][0]["id"], station.delivered_inspection.id);
+    assert_eq!(changes["items"][0].get("expertEmail"), Some(&json!(null)));
+}
+
+/// Returns the expert with a new session.
+async fn remove_expert(station: &PopulatedStation) -> TestClient {
+    let expert = station.expert.clone();
+    let response = station.administrator.remove_expert(&expert).await;
+    response.expect_success();
+    let token = create_session(&station.app.state, expert.user_id).await;
+    TestClient {
+        token: token.ok(),
+        ..expert
+    }
+}
+
 #[tokio::test]
-async fn inspection_of_a_deleted_expert_is_synchronized_without_its_author() {
+async fn deletion_of_an_expert_is_synchronized() {
     let station = PopulatedStation::start().await;
-    let log = station
-        .administrator
-        .get("/inspections")
+
+    assert_author_removal_is_synchronized(&station, delete_user(&station.expert)).await;
+}
+
+#[tokio::test]
+async fn deletion_of_a_removed_expert_is_synchronized_to_their_former_station() {
+    let station = PopulatedStation::start().await;
+    let removed_expert = remove_expert(&station).await;
+
+    assert_author_removal_is_synchronized(&station, delete_user(&removed_expert)).await;
+}
+
+#[tokio::test]
+async fn station_deletion_is_synchronized_to_the_former_station_of_a_member() {
+    let station = PopulatedStation::start().await;
+    let new_administrator = station.app.create_administrator().await;
+    let invite_code = new_administrator.fetch_invite_code().await;
+    let removed_expert = remove_expert(&station).await;
+    removed_expert
+        .join_station(&invite_code)
         .await
         .expect_success();
 
-    delete_user(&station.expert).await;
-
-    let path = format!("/inspections?changedSince={}", log["changeCursor"]);
-    let changes = station.administrator.get(&path).await.expect_success();
-    assert_eq!(changes["items"][0]["id"], station.delivered_inspection.id);
-    assert_eq!(changes["items"][0].get("expertEmail"), Some(&json!(null)));
+    assert_author_removal_is_synchronized(&station, new_administrator.delete_station()).await;
 }
 
 #[tokio::test]
@@ -93,7 +125,7 @@ async fn station_deletion_ends_the_access_of_every_member() {
     let (_app, administrator, expert) = start_with_team().await;
     let mut socket = EventSocket::subscribe(&expert).await;
 
-    delete_station(&administrator).await;
+    administrator.delete_station().await;
 
     socket.assert_closed().await;
     for member in [administrator, expert] {
@@ -109,7 +141,7 @@ async fn deleted_station_cannot_be_joined() {
     let (app, administrator, _) = start_with_team().await;
     let invite_code = administrator.fetch_invite_code().await;
 
-    delete_station(&administrator).await;
+    administrator.delete_station().await;
 
     app.create_user()
         .await
@@ -121,7 +153,7 @@ async fn deleted_station_cannot_be_joined() {
 #[tokio::test]
 async fn deleted_address_signs_up_as_a_new_user_before_the_purge() {
     let (app, administrator, _) = start_with_team().await;
-    delete_station(&administrator).await;
+    administrator.delete_station().await;
 
     let account = app.sign_in(&administrator.get_email()).await;
 
@@ -145,7 +177,7 @@ async fn purge_leaves_no_row_file_or_drive_token() {
         .expect_success();
     assert!(!list_files(photo_directory).is_empty() && drive_account.count_grants() > 0);
 
-    delete_station(&administrator).await;
+    administrator.delete_station().await;
     app.execute_sql(
         "UPDATE sign_in_codes SET expires_at = expires_at - interval '1 day';
          UPDATE rate_limit_counters SET expires_at = expires_at - interval '1 day'",
@@ -164,7 +196,7 @@ async fn purge_leaves_no_row_file_or_drive_token() {
 async fn purge_keeps_the_files_on_the_drive() {
     let station = PopulatedStation::start().await;
 
-    delete_station(&station.administrator).await;
+    station.administrator.delete_station().await;
     purge_deleted_stations(station.app.state.clone())
         .await
         .unwrap();
@@ -179,7 +211,7 @@ async fn purge_keeps_the_rows_and_files_of_another_station() {
     let PopulatedStation { app, draft, .. } = PopulatedStation::start().await;
     let previous_rows = app.dump_database().await;
 
-    delete_station(&app.create_administrator().await).await;
+    app.create_administrator().await.delete_station().await;
     purge_deleted_stations(app.state.clone()).await.unwrap();
 
     assert_eq!(app.dump_database().await, previous_rows);

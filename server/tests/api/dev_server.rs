@@ -4,11 +4,37 @@ use rakurs_server::mail::{Mail, Mailer};
 use secrecy::ExposeSecret;
 use sqlx::migrate::MigrateDatabase;
 use sqlx::{Connection, PgConnection, Postgres};
+use tokio::runtime::Runtime;
+use uuid::Uuid;
 
-use crate::support::{TestApp, TestDatabase};
+use crate::support::{TestApp, build_database_url};
+
+/// Names a database that does not exist yet, and drops it with this value.
+struct TemporaryDatabase {
+    url: String,
+}
+
+impl TemporaryDatabase {
+    fn new() -> Self {
+        let url = build_database_url(&format!("rakurs_test_{}", Uuid::new_v4().simple()));
+        Self { url }
+    }
+}
+
+impl Drop for TemporaryDatabase {
+    fn drop(&mut self) {
+        // The test's runtime cannot block on a future, so another thread does.
+        std::thread::scope(|scope| {
+            scope.spawn(|| {
+                let deletion = Postgres::force_drop_database(&self.url);
+                Runtime::new().unwrap().block_on(deletion).unwrap();
+            });
+        });
+    }
+}
 
 /// Fails when the table already exists.
-async fn create_table(database: &TestDatabase) -> sqlx::Result<()> {
+async fn create_table(database: &TemporaryDatabase) -> sqlx::Result<()> {
     let mut connection = PgConnection::connect(&database.url).await.unwrap();
     sqlx::query("CREATE TABLE marker ()")
         .execute(&mut connection)
@@ -16,16 +42,15 @@ async fn create_table(database: &TestDatabase) -> sqlx::Result<()> {
     Ok(())
 }
 
-async fn create_dev_database() -> TestDatabase {
-    let database = TestDatabase::create().await;
-    Postgres::drop_database(&database.url).await.unwrap();
+async fn create_dev_database() -> TemporaryDatabase {
+    let database = TemporaryDatabase::new();
     prepare_database(&database.url, false).await.unwrap();
     create_table(&database).await.unwrap();
     database
 }
 
 #[tokio::test]
-async fn a_restart_keeps_the_database() {
+async fn restart_keeps_the_database() {
     let database = create_dev_database().await;
 
     prepare_database(&database.url, false).await.unwrap();
@@ -34,7 +59,7 @@ async fn a_restart_keeps_the_database() {
 }
 
 #[tokio::test]
-async fn a_reset_empties_a_database_that_the_dev_server_created() {
+async fn reset_empties_a_database_that_the_dev_server_created() {
     let database = create_dev_database().await;
 
     prepare_database(&database.url, true).await.unwrap();
@@ -43,8 +68,9 @@ async fn a_reset_empties_a_database_that_the_dev_server_created() {
 }
 
 #[tokio::test]
-async fn a_reset_refuses_any_other_database() {
-    let database = TestDatabase::create().await;
+async fn reset_refuses_any_other_database() {
+    let database = TemporaryDatabase::new();
+    Postgres::create_database(&database.url).await.unwrap();
     create_table(&database).await.unwrap();
 
     let error = prepare_database(&database.url, true).await.unwrap_err();
@@ -67,7 +93,7 @@ async fn only_a_member_outside_example_com_makes_a_station_real() {
 }
 
 #[tokio::test]
-async fn the_mailbox_returns_the_latest_mail_of_a_recipient() {
+async fn mailbox_returns_the_latest_mail_of_a_recipient() {
     let app = TestApp::start().await;
     let mailer = MailboxClient::new(&app.fakes.url).unwrap();
     for (recipient, subject) in [

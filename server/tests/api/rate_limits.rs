@@ -1,13 +1,12 @@
 use std::sync::Arc;
 
 use futures_util::future::join_all;
-use rakurs_server::application::Application;
 use rakurs_server::mail::SmtpMailer;
 use reqwest::Method;
 use serde_json::json;
 
 use crate::support::smtp_server::{Encryption, SmtpServer};
-use crate::support::{TestApp, TestClient, TestResponse, WRONG_CODE, bind_listener};
+use crate::support::{TestApp, TestClient, TestResponse, WRONG_CODE, start_instance};
 
 const EMAIL: &str = "admin@example.com";
 
@@ -106,10 +105,7 @@ async fn unsent_mail_does_not_count_against_the_address() {
     let app = TestApp::start().await;
     let smtp_server = SmtpServer::start(Encryption::None).await;
     let failing_mailer = Arc::new(SmtpMailer::new(smtp_server.build_config()).unwrap());
-    let (listener, base_url) = bind_listener().await;
-    Application::start(app.state.config.clone(), failing_mailer, listener)
-        .await
-        .unwrap();
+    let (_, base_url) = start_instance(app.state.config.clone(), failing_mailer).await;
     let client = TestClient {
         base_url,
         ..app.anonymous.clone()

@@ -19,7 +19,7 @@ async fn plans_show_the_price_and_the_resulting_date() {
 }
 
 #[tokio::test]
-async fn a_payment_charges_the_configured_price() {
+async fn payment_charges_the_configured_price() {
     let app = TestApp::start_with_config(|config| config.billing.year_price_kopecks = 123).await;
     let administrator = app.create_administrator().await;
 
@@ -31,7 +31,7 @@ async fn a_payment_charges_the_configured_price() {
 }
 
 #[tokio::test]
-async fn the_payment_page_pays_the_payment() {
+async fn payment_page_pays_the_payment() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
     let pay_url = payment["payUrl"].as_str().unwrap();
@@ -45,7 +45,7 @@ async fn the_payment_page_pays_the_payment() {
 }
 
 #[tokio::test]
-async fn a_declined_payment_fails_and_extends_nothing() {
+async fn declined_payment_fails_and_extends_nothing() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
 
@@ -54,11 +54,11 @@ async fn a_declined_payment_fails_and_extends_nothing() {
         .await;
 
     assert_eq!(fixture.poll_payment(&payment).await["status"], "failed");
-    assert_eq!(fixture.get_paid_until().await, PAID_UNTIL);
+    assert_eq!(fixture.fetch_paid_until().await, PAID_UNTIL);
 }
 
 #[tokio::test]
-async fn a_payment_expires_after_15_minutes() {
+async fn payment_expires_after_15_minutes() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
 
@@ -70,7 +70,7 @@ async fn a_payment_expires_after_15_minutes() {
 }
 
 #[tokio::test]
-async fn a_repeated_request_returns_the_pending_payment() {
+async fn repeated_request_returns_the_pending_payment() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
 
@@ -88,7 +88,7 @@ async fn concurrent_requests_share_one_payment() {
 }
 
 #[tokio::test]
-async fn an_expired_payment_is_not_reused() {
+async fn expired_payment_is_not_reused() {
     let fixture = BillingFixture::start().await;
     let expired_payment = fixture.create_payment("month").await;
     fixture.advance_minutes(15).await;
@@ -126,7 +126,7 @@ async fn another_station_sees_none_of_the_payments() {
 }
 
 #[tokio::test]
-async fn an_expert_cannot_pay() {
+async fn expert_cannot_pay() {
     let fixture = BillingFixture::start().await;
     let expert = fixture.app.create_expert(&fixture.administrator).await;
 
@@ -136,7 +136,7 @@ async fn an_expert_cannot_pay() {
 }
 
 #[tokio::test]
-async fn an_unknown_plan_is_refused() {
+async fn unknown_plan_is_refused() {
     let fixture = BillingFixture::start().await;
 
     let response = fixture
@@ -148,7 +148,7 @@ async fn an_unknown_plan_is_refused() {
 }
 
 #[tokio::test]
-async fn an_order_that_the_gateway_refuses_leaves_no_payment() {
+async fn order_that_the_gateway_refuses_leaves_no_payment() {
     let app = TestApp::start_with_config(|config| {
         config.billing.payment_gateway_token = "wrong-token".into();
     })

@@ -36,9 +36,8 @@ impl BillingFixture {
             .unwrap();
     }
 
-    async fn get_paid_until(&self) -> Value {
-        let account = self.administrator.get("/account").await.expect_success();
-        account["station"]["paidUntil"].clone()
+    async fn fetch_paid_until(&self) -> Value {
+        self.administrator.fetch_station().await["paidUntil"].take()
     }
 
     async fn create_payment(&self, plan: &str) -> Value {

@@ -10,18 +10,18 @@ async fn request_receipt(fixture: &BillingFixture, payment: &Value) -> TestRespo
     fixture.administrator.get(&path).await
 }
 
-async fn get_receipt_url(fixture: &BillingFixture, payment: &Value) -> String {
+async fn fetch_receipt_url(fixture: &BillingFixture, payment: &Value) -> String {
     let link = request_receipt(fixture, payment).await.expect_success();
     link["receiptUrl"].as_str().unwrap().to_owned()
 }
 
 async fn open_new_receipt(fixture: &BillingFixture) -> TestResponse {
-    let url = get_receipt_url(fixture, &fixture.buy_plan("year").await).await;
+    let url = fetch_receipt_url(fixture, &fixture.buy_plan("year").await).await;
     fixture.app.anonymous.get(&url).await
 }
 
 #[tokio::test]
-async fn the_receipt_url_opens_without_a_session() {
+async fn receipt_url_opens_without_a_session() {
     let fixture = BillingFixture::start().await;
 
     let response = open_new_receipt(&fixture).await;
@@ -34,7 +34,7 @@ async fn the_receipt_url_opens_without_a_session() {
 }
 
 #[tokio::test]
-async fn a_receipt_may_run_no_script() {
+async fn receipt_may_run_no_script() {
     let fixture = BillingFixture::start().await;
 
     let response = open_new_receipt(&fixture).await;
@@ -59,7 +59,7 @@ async fn markup_in_the_station_name_stays_text() {
 }
 
 #[tokio::test]
-async fn a_pending_payment_has_no_receipt() {
+async fn pending_payment_has_no_receipt() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
 
@@ -69,7 +69,7 @@ async fn a_pending_payment_has_no_receipt() {
 }
 
 #[tokio::test]
-async fn a_delayed_receipt_appears_on_a_later_poll() {
+async fn delayed_receipt_appears_on_a_later_poll() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
     let state = json!({ "status": "paid", "isReceiptDelayed": true });
@@ -85,11 +85,11 @@ async fn a_delayed_receipt_appears_on_a_later_poll() {
 }
 
 #[tokio::test]
-async fn a_signature_opens_no_other_receipt() {
+async fn signature_opens_no_other_receipt() {
     let fixture = BillingFixture::start().await;
     let signed_payment = fixture.buy_plan("month").await;
     let other_payment = fixture.buy_plan("month").await;
-    let url = get_receipt_url(&fixture, &signed_payment).await.replace(
+    let url = fetch_receipt_url(&fixture, &signed_payment).await.replace(
         signed_payment["id"].as_str().unwrap(),
         other_payment["id"].as_str().unwrap(),
     );
@@ -100,7 +100,7 @@ async fn a_signature_opens_no_other_receipt() {
 }
 
 #[tokio::test]
-async fn an_expired_receipt_url_is_refused() {
+async fn expired_receipt_url_is_refused() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.buy_plan("month").await;
     let payment_id = payment["id"].as_str().unwrap().parse().unwrap();
@@ -113,9 +113,9 @@ async fn an_expired_receipt_url_is_refused() {
 }
 
 #[tokio::test]
-async fn the_receipt_of_a_deleted_station_is_not_served() {
+async fn receipt_of_a_deleted_station_is_not_served() {
     let fixture = BillingFixture::start().await;
-    let url = get_receipt_url(&fixture, &fixture.buy_plan("month").await).await;
+    let url = fetch_receipt_url(&fixture, &fixture.buy_plan("month").await).await;
     fixture
         .app
         .execute_sql("UPDATE stations SET deleted_at = now()")

@@ -16,18 +16,18 @@ async fn reconcile_until_unsettled_count(fixture: &BillingFixture, expected_coun
 }
 
 #[tokio::test]
-async fn a_payment_counts_without_any_poll() {
+async fn payment_extends_the_subscription_without_any_poll() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
     fixture.pay_at_gateway(&payment).await;
 
     reconcile_until_unsettled_count(&fixture, 0).await;
 
-    assert_eq!(fixture.get_paid_until().await, PAID_UNTIL_PLUS_MONTH);
+    assert_eq!(fixture.fetch_paid_until().await, PAID_UNTIL_PLUS_MONTH);
 }
 
 #[tokio::test]
-async fn a_payment_that_completes_after_expiry_counts_once() {
+async fn payment_that_completes_after_expiry_extends_once() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
     fixture.advance_minutes(20).await;
@@ -37,11 +37,11 @@ async fn a_payment_that_completes_after_expiry_counts_once() {
     reconcile_until_unsettled_count(&fixture, 0).await;
 
     assert_eq!(fixture.poll_payment(&payment).await["status"], "paid");
-    assert_eq!(fixture.get_paid_until().await, PAID_UNTIL_PLUS_MONTH);
+    assert_eq!(fixture.fetch_paid_until().await, PAID_UNTIL_PLUS_MONTH);
 }
 
 #[tokio::test]
-async fn a_payment_that_the_gateway_expired_is_settled() {
+async fn payment_that_the_gateway_expired_is_settled() {
     let fixture = BillingFixture::start().await;
     let payment = fixture.create_payment("month").await;
     fixture
@@ -54,7 +54,7 @@ async fn a_payment_that_the_gateway_expired_is_settled() {
 }
 
 #[tokio::test]
-async fn a_failing_check_does_not_block_another_payment() {
+async fn failing_check_does_not_block_another_payment() {
     let fixture = BillingFixture::start().await;
     let unavailable_payment = fixture.create_payment("year").await;
     let outage = json!({ "status": "paid", "isUnavailable": true });
@@ -67,11 +67,11 @@ async fn a_failing_check_does_not_block_another_payment() {
 
     reconcile_until_unsettled_count(&fixture, 1).await;
 
-    assert_eq!(fixture.get_paid_until().await, PAID_UNTIL_PLUS_MONTH);
+    assert_eq!(fixture.fetch_paid_until().await, PAID_UNTIL_PLUS_MONTH);
 }
 
 #[tokio::test]
-async fn a_confirmation_notifies_the_station() {
+async fn confirmation_notifies_the_station() {
     let fixture = BillingFixture::start().await;
     let station_id = fixture.administrator.station_id;
     let mut events = fixture.app.state.events.subscribe(station_id);

@@ -20,7 +20,7 @@ async fn marks_the_link_full_when_the_quota_is_exceeded(provider: CloudProvider)
     let result = station.write_content("photo").await;
 
     assert_eq!(get_outcome_name(&result), "Full");
-    assert_eq!(station.get_link_state().await, "full");
+    assert_eq!(station.fetch_link_state().await, "full");
 }
 
 async fn clears_the_full_state_after_a_success(provider: CloudProvider) {
@@ -32,7 +32,7 @@ async fn clears_the_full_state_after_a_success(provider: CloudProvider) {
 
     station.write_content("photo").await.unwrap();
 
-    assert_eq!(station.get_link_state().await, "linked");
+    assert_eq!(station.fetch_link_state().await, "linked");
 }
 
 async fn publishes_an_event_when_the_drive_becomes_full(provider: CloudProvider) {

@@ -16,10 +16,7 @@ async fn assert_outcomes(
     let station = LinkedStation::start_without_retries(provider).await;
     for &(status, error_name, expected_outcome) in cases {
         station.account.clear_faults();
-        station
-            .app
-            .link_drive(&station.administrator, provider, "station")
-            .await;
+        station.link_account("station").await;
         if operation == Operation::IssueToken {
             station.account.expire_tokens();
         }
@@ -76,6 +73,7 @@ async fn classifies_yandex_upload_host_errors() {
         (409, "", "Transient"),
         (412, "", "Transient"),
         (413, "", "Permanent"),
+        (423, "", "Transient"),
         (500, "", "Transient"),
         (503, "", "Transient"),
         (507, "", "Full"),

@@ -121,10 +121,7 @@ async fn shares_directories_between_stations_on_one_account(provider: CloudProvi
     let mut station = LinkedStation::start(provider).await;
     station.write_inspection("Inspections/2027-01-09/A").await;
     station.administrator = station.app.create_administrator().await;
-    station
-        .app
-        .link_drive(&station.administrator, provider, "station")
-        .await;
+    station.link_account("station").await;
 
     station.write_inspection("Inspections/2027-01-09/B").await;
 
@@ -245,10 +242,7 @@ async fn repairs_a_truncated_file(provider: CloudProvider) {
 async fn stops_writing_after_a_change_of_account(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
     let drive = station.open_drive().await;
-    let new_account = station
-        .app
-        .link_drive(&station.administrator, provider, "office")
-        .await;
+    let new_account = station.link_account("office").await;
 
     let result = drive
         .write_files(&["Inspections".to_owned()], &build_eight_files())

@@ -1,9 +1,7 @@
 use std::sync::Arc;
 
 use rakurs_dev::fakes::drive::{FakeAccount, Fault, FaultKind, Operation};
-use rakurs_server::cloud::{
-    CloudConfig, CloudProvider, Drive, DriveError, FileUpload, WriteReport, open_drive,
-};
+use rakurs_server::cloud::{CloudProvider, Drive, DriveError, FileUpload, WriteReport, open_drive};
 use rakurs_server::state::AppState;
 use serde_json::Value;
 use sha2::{Digest, Sha256};
@@ -22,21 +20,18 @@ pub struct LinkedStation {
 
 impl LinkedStation {
     pub async fn start(provider: CloudProvider) -> Self {
-        // Long enough that no retry is abandoned on a busy machine.
-        Self::start_with_config(provider, |config| config.drive_retry_period_seconds = 60).await
+        // Long enough that the retries do not end early on a busy machine.
+        Self::start_with_retry_period(provider, 60).await
     }
 
     pub async fn start_without_retries(provider: CloudProvider) -> Self {
-        Self::start_with_config(provider, |config| config.drive_retry_period_seconds = 0).await
+        Self::start_with_retry_period(provider, 0).await
     }
 
-    pub async fn start_with_config(
-        provider: CloudProvider,
-        change_config: impl FnOnce(&mut CloudConfig),
-    ) -> Self {
+    async fn start_with_retry_period(provider: CloudProvider, retry_period_seconds: u64) -> Self {
         let app = TestApp::start_with_config(|config| {
             config.cloud.drive_late_write_period_seconds = 600;
-            change_config(&mut config.cloud);
+            config.cloud.drive_retry_period_seconds = retry_period_seconds;
         })
         .await;
         let administrator = app.create_administrator().await;
@@ -46,6 +41,13 @@ impl LinkedStation {
             administrator,
             account,
         }
+    }
+
+    /// Links the station to `account_name` at the same provider.
+    pub async fn link_account(&self, account_name: &str) -> Arc<FakeAccount> {
+        self.app
+            .link_drive(&self.administrator, self.account.provider, account_name)
+            .await
     }
 
     pub async fn open_drive(&self) -> Drive {
@@ -99,8 +101,8 @@ impl LinkedStation {
         files.map(|file| file.path).collect()
     }
 
-    pub async fn get_link_state(&self) -> Value {
-        self.administrator.get("/account").await.expect_success()["station"]["cloudState"].take()
+    pub async fn fetch_link_state(&self) -> Value {
+        self.administrator.fetch_station().await["cloudState"].take()
     }
 }
 

@@ -1,4 +1,5 @@
 use rakurs_dev::fakes::drive::{Fault, FaultKind, Operation};
+use rakurs_server::accounts::purge_deleted_stations;
 use rakurs_server::cloud::CloudProvider::Google;
 use rakurs_server::cloud::expire_cloud_records;
 
@@ -106,7 +107,7 @@ async fn overwrites_file_by_id() {
 }
 
 #[tokio::test]
-async fn a_spurious_404_causes_no_duplicate() {
+async fn spurious_404_causes_no_duplicate() {
     let station = LinkedStation::start(Google).await;
     station.write_content("version 1").await.unwrap();
     let fault = Fault::from(FaultKind::NotFound).with_path_containing(DIRECTORY_PATH);
@@ -150,4 +151,30 @@ async fn finds_a_file_whose_reservation_has_expired() {
     station.write_content("photo").await.unwrap();
 
     assert_eq!(station.account.get_counts().upload_count, 1);
+}
+
+#[tokio::test]
+async fn reuses_a_directory_that_a_purged_station_created() {
+    let mut station = LinkedStation::start(Google).await;
+    let remaining_administrator = station.administrator.clone();
+    station.administrator = station.app.create_administrator().await;
+    station.link_account("station").await;
+    station.write_inspection("Inspections/2027-01-09/A").await;
+    station.administrator.delete_station().await;
+    purge_deleted_stations(station.app.state.clone())
+        .await
+        .unwrap();
+    station.administrator = remaining_administrator;
+
+    station.write_inspection("Inspections/2027-01-09/B").await;
+
+    assert_eq!(
+        station.account.list_directory_paths(),
+        [
+            "Inspections",
+            "Inspections/2027-01-09",
+            "Inspections/2027-01-09/A",
+            "Inspections/2027-01-09/B"
+        ]
+    );
 }

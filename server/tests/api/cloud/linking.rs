@@ -88,7 +88,7 @@ async fn reports_a_wrong_client_secret_as_unavailable(provider: CloudProvider) {
 }
 
 #[tokio::test]
-async fn the_callback_links_nothing() {
+async fn callback_links_nothing() {
     let (_app, administrator, _) = start_with_consent(Yandex, Decision::Allow).await;
 
     let settings = administrator.get("/cloud").await.expect_success();
@@ -97,7 +97,7 @@ async fn the_callback_links_nothing() {
 }
 
 #[tokio::test]
-async fn a_completion_code_works_once() {
+async fn completion_code_works_once() {
     let (_app, administrator, completion) = start_with_consent(Yandex, Decision::Allow).await;
     administrator
         .post("/cloud/link", &completion)
@@ -110,7 +110,7 @@ async fn a_completion_code_works_once() {
 }
 
 #[tokio::test]
-async fn a_completion_code_works_only_for_the_user_who_started_the_authorization() {
+async fn completion_code_works_only_for_the_user_who_started_the_authorization() {
     let (app, _, completion) = start_with_consent(Yandex, Decision::Allow).await;
     let other_administrator = app.create_administrator().await;
 
@@ -120,7 +120,7 @@ async fn a_completion_code_works_only_for_the_user_who_started_the_authorization
 }
 
 #[tokio::test]
-async fn a_completion_code_expires() {
+async fn completion_code_expires() {
     let (app, administrator, completion) = start_with_consent(Yandex, Decision::Allow).await;
     app.execute_sql(EXPIRE_AUTHORIZATIONS).await;
 
@@ -130,7 +130,7 @@ async fn a_completion_code_expires() {
 }
 
 #[tokio::test]
-async fn a_callback_works_once() {
+async fn callback_works_once() {
     let app = TestApp::start().await;
     let administrator = app.create_administrator().await;
     let callback_url = app
@@ -145,7 +145,7 @@ async fn a_callback_works_once() {
 }
 
 #[tokio::test]
-async fn a_callback_expires() {
+async fn callback_expires() {
     let app = TestApp::start().await;
     let administrator = app.create_administrator().await;
     let callback_url = app
@@ -160,7 +160,7 @@ async fn a_callback_expires() {
 }
 
 #[tokio::test]
-async fn a_malformed_callback_returns_to_the_app_with_an_error() {
+async fn malformed_callback_returns_to_the_app_with_an_error() {
     let app = TestApp::start().await;
 
     for (query, expected_error) in [
@@ -186,10 +186,7 @@ async fn relinking_the_same_account_reuses_its_files(provider: CloudProvider) {
     station.account.revoke_tokens();
     station.write_content("version 2").await.unwrap_err();
 
-    station
-        .app
-        .link_drive(&station.administrator, provider, "station")
-        .await;
+    station.link_account("station").await;
 
     station.write_content("version 2").await.unwrap();
     assert_eq!(station.list_contents(), ["version 2"]);
@@ -214,10 +211,7 @@ async fn relinking_another_account_writes_there(provider: CloudProvider) {
 async fn relinking_another_account_revokes_the_previous_tokens(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
 
-    station
-        .app
-        .link_drive(&station.administrator, provider, "office")
-        .await;
+    station.link_account("office").await;
 
     wait_until("the tokens are revoked", async || {
         station.account.count_grants() == 0

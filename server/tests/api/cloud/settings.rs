@@ -7,7 +7,7 @@ use crate::support::TestApp;
 
 test_each_provider!(
     describes_the_link,
-    answers_while_the_drive_is_down,
+    responds_while_the_drive_is_unavailable,
     detects_a_revoked_link,
     creates_a_changed_root_directory,
 );
@@ -69,7 +69,7 @@ async fn describes_the_link(provider: CloudProvider) {
     assert_eq!(link["space"], json!({ "usedBytes": 5, "totalBytes": 1000 }));
 }
 
-async fn answers_while_the_drive_is_down(provider: CloudProvider) {
+async fn responds_while_the_drive_is_unavailable(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
     station.account.inject_fault(FaultKind::ServerError);
 

@@ -10,15 +10,15 @@ use crate::support::wait_until;
 test_each_provider!(
     preserves_refresh_token_when_omitted,
     parallel_401s_on_two_instances_cause_one_refresh,
-    a_revoked_token_requires_relinking_after_one_refresh,
-    a_401_after_the_refresh_requires_relinking,
+    revoked_token_requires_relinking_after_one_refresh,
+    status_401_after_the_refresh_requires_relinking,
     sends_no_request_while_relinking_is_required,
     recovers_after_a_failed_refresh,
     takes_over_an_expired_refresh_lease,
-    a_late_rejection_does_not_affect_a_new_link,
+    late_rejection_does_not_affect_a_new_link,
     stores_tokens_encrypted,
     revokes_the_tokens_of_a_removed_link,
-    revocation_spares_another_station_on_the_account,
+    revocation_keeps_the_link_of_another_station_on_the_account,
     removes_a_link_whose_revocation_fails,
 );
 
@@ -54,7 +54,7 @@ async fn parallel_401s_on_two_instances_cause_one_refresh(provider: CloudProvide
     assert_eq!(station.account.get_counts().refresh_count, 1);
 }
 
-async fn a_revoked_token_requires_relinking_after_one_refresh(provider: CloudProvider) {
+async fn revoked_token_requires_relinking_after_one_refresh(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
     station.write_inspection(DIRECTORY_PATH).await;
     station.account.revoke_tokens();
@@ -65,17 +65,17 @@ async fn a_revoked_token_requires_relinking_after_one_refresh(provider: CloudPro
 
     assert_eq!(get_outcome_name(&outcome), "RelinkRequired");
     assert_eq!(station.account.get_counts().refresh_count, 1);
-    assert_eq!(station.get_link_state().await, "relinkRequired");
+    assert_eq!(station.fetch_link_state().await, "relinkRequired");
 }
 
-async fn a_401_after_the_refresh_requires_relinking(provider: CloudProvider) {
+async fn status_401_after_the_refresh_requires_relinking(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
     station.account.inject_fault(FaultKind::Unauthorized);
 
     station.write_content("photo").await.unwrap_err();
 
     assert_eq!(station.account.get_counts().refresh_count, 1);
-    assert_eq!(station.get_link_state().await, "relinkRequired");
+    assert_eq!(station.fetch_link_state().await, "relinkRequired");
 }
 
 async fn sends_no_request_while_relinking_is_required(provider: CloudProvider) {
@@ -116,7 +116,7 @@ async fn takes_over_an_expired_refresh_lease(provider: CloudProvider) {
     assert_eq!(station.account.get_counts().refresh_count, 1);
 }
 
-async fn a_late_rejection_does_not_affect_a_new_link(provider: CloudProvider) {
+async fn late_rejection_does_not_affect_a_new_link(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
     station.account.revoke_tokens();
     let fault = Fault::from(FaultKind::Stall).with_operation(Operation::IssueToken);
@@ -129,13 +129,10 @@ async fn a_late_rejection_does_not_affect_a_new_link(provider: CloudProvider) {
             station.account.get_counts().refresh_count > 0
         })
         .await;
-        station
-            .app
-            .link_drive(&station.administrator, provider, "station")
-            .await;
+        station.link_account("station").await;
     });
 
-    assert_eq!(station.get_link_state().await, "linked");
+    assert_eq!(station.fetch_link_state().await, "linked");
 }
 
 async fn stores_tokens_encrypted(provider: CloudProvider) {
@@ -162,7 +159,7 @@ async fn revokes_the_tokens_of_a_removed_link(provider: CloudProvider) {
     assert_eq!(station.account.count_grants(), 0);
 }
 
-async fn revocation_spares_another_station_on_the_account(provider: CloudProvider) {
+async fn revocation_keeps_the_link_of_another_station_on_the_account(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
     let other_administrator = station.app.create_administrator().await;
     station
@@ -188,5 +185,5 @@ async fn removes_a_link_whose_revocation_fails(provider: CloudProvider) {
         .await
         .unwrap();
 
-    assert!(station.get_link_state().await.is_null());
+    assert!(station.fetch_link_state().await.is_null());
 }

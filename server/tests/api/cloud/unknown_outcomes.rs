@@ -6,7 +6,7 @@ use rakurs_dev::fakes::drive::{Fault, FaultKind, Operation};
 use rakurs_server::cloud::CloudProvider;
 
 use super::fixture::*;
-use crate::support::wait_until;
+use crate::support::{start_instance, wait_until};
 
 const EXPIRE_PENDING_WRITES: &str = "UPDATE pending_drive_writes SET expires_at = now()";
 
@@ -14,8 +14,8 @@ test_each_provider!(
     does_not_duplicate_a_directory_after_a_lost_response,
     does_not_rewrite_a_file_after_a_lost_response,
     writes_a_retake_after_a_lost_response,
-    a_late_first_write_does_not_replace_a_retake,
-    a_late_overwrite_does_not_replace_a_retake,
+    late_first_write_does_not_replace_a_retake,
+    late_overwrite_does_not_replace_a_retake,
     repeats_the_same_content_without_waiting,
     holds_a_retake_while_an_unanswered_write_can_take_effect,
     holds_a_retake_even_after_the_unanswered_write_was_repeated,
@@ -25,7 +25,11 @@ test_each_provider!(
 );
 
 /// Starts writing `content`, and cancels the call once its upload has stalled at the drive.
-async fn abandon_write(station: &LinkedStation, content: &str, applied_after_ms: Option<u64>) {
+async fn cancel_stalled_write(
+    station: &LinkedStation,
+    content: &str,
+    applied_after_ms: Option<u64>,
+) {
     let mut fault = build_single_upload_fault(FaultKind::Stall);
     fault.delay_ms = applied_after_ms;
     station.account.inject_fault(fault);
@@ -39,7 +43,7 @@ async fn abandon_write(station: &LinkedStation, content: &str, applied_after_ms:
 async fn start_with_unanswered_overwrite(provider: CloudProvider) -> LinkedStation {
     let station = LinkedStation::start_without_retries(provider).await;
     station.write_content("version 1").await.unwrap();
-    abandon_write(&station, "version 2", None).await;
+    cancel_stalled_write(&station, "version 2", None).await;
     station
 }
 
@@ -79,9 +83,9 @@ async fn writes_a_retake_after_a_lost_response(provider: CloudProvider) {
     assert_eq!(station.list_contents(), ["version 2"]);
 }
 
-async fn a_late_first_write_does_not_replace_a_retake(provider: CloudProvider) {
+async fn late_first_write_does_not_replace_a_retake(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
-    abandon_write(&station, "version 1", Some(1000)).await;
+    cancel_stalled_write(&station, "version 1", Some(1000)).await;
 
     station.write_content("version 2").await.unwrap();
 
@@ -89,10 +93,10 @@ async fn a_late_first_write_does_not_replace_a_retake(provider: CloudProvider) {
     assert_eq!(station.list_contents(), ["version 2"]);
 }
 
-async fn a_late_overwrite_does_not_replace_a_retake(provider: CloudProvider) {
+async fn late_overwrite_does_not_replace_a_retake(provider: CloudProvider) {
     let station = LinkedStation::start(provider).await;
     station.write_content("version 1").await.unwrap();
-    abandon_write(&station, "version 2", Some(1000)).await;
+    cancel_stalled_write(&station, "version 2", Some(1000)).await;
 
     station.write_content("version 3").await.unwrap();
 
@@ -158,8 +162,12 @@ async fn ends_with_the_newest_content_after_cancellations(provider: CloudProvide
 }
 
 async fn times_out_a_stalled_request(provider: CloudProvider) {
-    let station =
-        LinkedStation::start_with_config(provider, |config| config.drive_timeout_seconds = 3).await;
+    let mut station = LinkedStation::start(provider).await;
+    // Only this instance has the short timeout, which linking could exceed on a busy machine.
+    let mut config = station.app.state.config.clone();
+    config.cloud.drive_timeout_seconds = 1;
+    let (instance, _) = start_instance(config, station.app.mailer.clone()).await;
+    station.app.state = instance.state;
     station.account.inject_fault(FaultKind::Stall);
 
     let error = station.write_content("photo").await.unwrap_err();

@@ -82,10 +82,7 @@ async fn full_drive_is_tried_again_after_16_minutes() {
 #[tokio::test]
 async fn one_rejected_photo_does_not_block_the_others() {
     let (_app, client, account) = start_with_drive(Yandex).await;
-    account.inject_fault(Fault {
-        path_contains: Some("3.jpg".into()),
-        ..FaultKind::BadRequest.into()
-    });
+    account.inject_fault(Fault::from(FaultKind::BadRequest).with_path_containing("3.jpg"));
 
     let inspection = TestInspection::create_accepted(&client).await;
 

@@ -1,6 +1,19 @@
-use rakurs_server::inspections::purge_stale_drafts;
+use rakurs_server::inspections::{lock_station, purge_stale_drafts};
 
-use crate::support::{TestApp, TestInspection};
+use crate::support::{TestApp, TestInspection, wait_until};
+
+const BACKDATE_INSPECTIONS: &str = "UPDATE inspections SET updated_at = now() - interval '31 days'";
+
+async fn wait_for_blocked_queries(app: &TestApp, expected_count: i64) {
+    wait_until("the queries wait for a lock", async || {
+        let query = sqlx::query_scalar::<_, i64>(
+            "SELECT count(*) FROM pg_stat_activity
+             WHERE datname = current_database() AND wait_event_type = 'Lock'",
+        );
+        query.fetch_one(&app.state.pool).await.unwrap() == expected_count
+    })
+    .await;
+}
 
 #[tokio::test]
 async fn expert_deletes_their_own_draft() {
@@ -46,8 +59,7 @@ async fn purge_deletes_only_drafts_untouched_for_30_days() {
     let administrator = app.create_administrator().await;
     let old_draft = TestInspection::create_draft(&administrator).await;
     let old_accepted = TestInspection::create_accepted(&administrator).await;
-    app.execute_sql("UPDATE inspections SET updated_at = now() - interval '31 days'")
-        .await;
+    app.execute_sql(BACKDATE_INSPECTIONS).await;
     let new_draft = TestInspection::create_draft(&administrator).await;
 
     purge_stale_drafts(app.state.clone()).await.unwrap();
@@ -58,4 +70,44 @@ async fn purge_deletes_only_drafts_untouched_for_30_days() {
         200
     );
     assert_eq!(administrator.get(&new_draft.get_path()).await.status, 200);
+}
+
+#[tokio::test]
+async fn acceptance_during_the_deletion_of_its_draft_keeps_eight_photos() {
+    let app = TestApp::start().await;
+    let draft = TestInspection::create_draft(&app.create_administrator().await).await;
+    let path = draft.get_path();
+    // This lock holds both requests until each has started.
+    let mut transaction = app.state.pool.begin().await.unwrap();
+    let lock_query = sqlx::query("SELECT FROM inspections FOR UPDATE");
+    lock_query.execute(&mut *transaction).await.unwrap();
+
+    tokio::join!(
+        draft.client.delete(&path),
+        async {
+            wait_for_blocked_queries(&app, 1).await;
+            draft.clone().send_acceptance().await;
+        },
+        async {
+            wait_for_blocked_queries(&app, 2).await;
+            transaction.commit().await.unwrap();
+        },
+    );
+
+    assert_eq!(draft.count_photos("receiving").await, 8);
+}
+
+#[tokio::test]
+async fn purge_skips_a_station_with_a_change_in_progress() {
+    let app = TestApp::start().await;
+    let draft = TestInspection::create_draft(&app.create_administrator().await).await;
+    let mut transaction = app.state.pool.begin().await.unwrap();
+    lock_station(&mut transaction, draft.client.station_id)
+        .await
+        .unwrap();
+    app.execute_sql(BACKDATE_INSPECTIONS).await;
+
+    purge_stale_drafts(app.state.clone()).await.unwrap();
+
+    assert_eq!(draft.client.get(&draft.get_path()).await.status, 200);
 }

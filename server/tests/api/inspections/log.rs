@@ -128,7 +128,7 @@ async fn change_feed_continues_after_a_full_page() {
 }
 
 #[tokio::test]
-async fn acceptance_is_announced_to_a_colleague_on_another_instance() {
+async fn acceptance_notifies_a_socket_on_another_instance() {
     let app = TestApp::start().await;
     let administrator = app.create_administrator().await;
     let (_second_instance, base_url) = app.start_second_instance().await;

@@ -19,7 +19,7 @@ async fn repeated_acceptance_creates_one_inspection() {
 }
 
 #[tokio::test]
-async fn acceptance_carries_a_corrected_plate() {
+async fn acceptance_stores_a_corrected_plate() {
     let app = TestApp::start().await;
     let mut inspection = TestInspection::create_draft(&app.create_administrator().await).await;
     inspection.fields["plate"] = json!("К482МН 799");
@@ -142,7 +142,7 @@ async fn inspection_started_after_access_ended_is_refused() {
 }
 
 #[tokio::test]
-async fn renewal_admits_an_inspection_started_after_the_trial() {
+async fn renewal_allows_an_inspection_started_after_the_trial() {
     let app = TestApp::start().await;
     let inspection = TestInspection::build_draft(&app.create_administrator().await);
     app.execute_sql(END_ACCESS_BEFORE_START).await;
@@ -153,7 +153,7 @@ async fn renewal_admits_an_inspection_started_after_the_trial() {
 }
 
 #[tokio::test]
-async fn inspection_started_before_access_ended_arrives_at_any_time() {
+async fn inspection_started_before_access_ended_is_stored_after_it() {
     let app = TestApp::start().await;
     let inspection = TestInspection::build_draft(&app.create_administrator().await);
     app.execute_sql("UPDATE stations SET trial_ends_at = '2025-01-09T11:06:00Z'")

@@ -88,7 +88,7 @@ async fn partly_received_photo_is_not_served() {
 }
 
 #[tokio::test]
-async fn cacheable_address_never_serves_another_version() {
+async fn cacheable_url_never_serves_another_version() {
     let app = TestApp::start().await;
     let inspection = TestInspection::create_accepted(&app.create_administrator().await).await;
 

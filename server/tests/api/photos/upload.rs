@@ -167,7 +167,7 @@ async fn checksum_mismatch_discards_the_file() {
 }
 
 #[tokio::test]
-async fn body_beyond_the_announced_size_is_refused() {
+async fn body_beyond_the_declared_size_is_refused() {
     let (_app, draft, bytes) = start_with_draft().await;
 
     draft

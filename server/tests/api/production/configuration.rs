@@ -14,7 +14,7 @@ async fn read_startup_error(command: &mut Command) -> String {
 }
 
 #[tokio::test]
-async fn a_missing_variable_is_named() {
+async fn missing_variable_is_named() {
     let environment = Environment::create().await;
     for name in [
         "DATABASE_URL",
@@ -34,12 +34,13 @@ async fn a_missing_variable_is_named() {
 }
 
 #[tokio::test]
-async fn an_invalid_variable_is_named() {
+async fn invalid_variable_is_named() {
     let environment = Environment::create().await;
     for (name, value) in [
         ("ALLOWED_ORIGINS", "*"),
         ("DATABASE_POOL_SIZE", "1"),
         ("DATABASE_URL", "not a URL"),
+        ("DRIVE_TIMEOUT_SECONDS", "0"),
         ("LISTEN_ADDRESS", "8080"),
         ("MAIL_FROM", "no-reply"),
         ("MONTH_PRICE_KOPECKS", "0"),
@@ -50,6 +51,7 @@ async fn an_invalid_variable_is_named() {
         ("PUBLIC_URL", "https://example.com/api"),
         ("SECRET_KEY", &"k".repeat(31)),
         ("SMTP_URL", "not a URL"),
+        ("UPLOAD_IDLE_TIMEOUT_SECONDS", "0"),
     ] {
         let error = read_startup_error(environment.build_command().env(name, value)).await;
 
@@ -61,7 +63,7 @@ async fn an_invalid_variable_is_named() {
 }
 
 #[tokio::test]
-async fn an_error_never_prints_a_secret() {
+async fn error_never_prints_a_secret() {
     let environment = Environment::create().await;
     let address = &environment.failing_address;
     for (name, value) in [

@@ -4,7 +4,7 @@ use super::partial_request::PartialRequest;
 use super::server_process::ServerProcess;
 
 #[tokio::test]
-async fn a_signal_lets_a_request_in_progress_finish() {
+async fn signal_lets_a_request_in_progress_finish() {
     for signal_name in ["TERM", "INT"] {
         let mut server = ServerProcess::start().await;
         let mut request = PartialRequest::send_headers(&server.url).await;
@@ -18,7 +18,7 @@ async fn a_signal_lets_a_request_in_progress_finish() {
 }
 
 #[tokio::test]
-async fn the_log_has_the_id_route_and_status_of_a_request() {
+async fn log_has_the_id_route_and_status_of_a_request() {
     let mut server = ServerProcess::start().await;
 
     let response = reqwest::get(server.url.join("/payments/1").unwrap())
@@ -33,7 +33,7 @@ async fn the_log_has_the_id_route_and_status_of_a_request() {
 }
 
 #[tokio::test]
-async fn the_log_has_no_query_token_or_address() {
+async fn log_has_no_query_token_or_address() {
     let mut server = ServerProcess::start().await;
 
     let response = reqwest::Client::new()

@@ -29,14 +29,14 @@ async fn health_needs_no_database() {
 }
 
 #[tokio::test]
-async fn the_server_is_ready_with_its_database() {
+async fn server_is_ready_with_its_database() {
     let app = TestApp::start().await;
 
     assert_eq!(app.anonymous.get("/ready").await.status, 204);
 }
 
 #[tokio::test]
-async fn the_server_is_not_ready_without_its_database() {
+async fn server_is_not_ready_without_its_database() {
     let app = start_app_without_database().await;
 
     let response = app.anonymous.get("/ready").await;
@@ -45,7 +45,7 @@ async fn the_server_is_not_ready_without_its_database() {
 }
 
 #[tokio::test]
-async fn the_request_id_of_a_proxy_is_kept() {
+async fn request_id_of_a_proxy_is_kept() {
     let app = TestApp::start().await;
 
     let response = get_with_header(&app, "x-request-id", "proxy-1").await;
@@ -63,7 +63,7 @@ async fn no_origin_is_allowed_by_default() {
 }
 
 #[tokio::test]
-async fn a_configured_origin_is_allowed() {
+async fn configured_origin_is_allowed() {
     let origins = vec![ORIGIN.parse().unwrap()];
     let app = TestApp::start_with_config(|config| config.allowed_origins = origins).await;
 
@@ -73,7 +73,7 @@ async fn a_configured_origin_is_allowed() {
 }
 
 #[tokio::test]
-async fn a_stalled_json_body_times_out() {
+async fn stalled_json_body_times_out() {
     let app = TestApp::start_with_config(|config| config.json_body_timeout_seconds = 1).await;
 
     let mut request = PartialRequest::send_headers(&app.anonymous.base_url).await;

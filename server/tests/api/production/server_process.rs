@@ -6,13 +6,13 @@ use tokio::net::TcpListener;
 use tokio::process::{Child, ChildStdout, Command};
 use url::Url;
 
-use crate::support::TestDatabase;
+use crate::support::acquire_database;
 
 /// What the production binary needs in order to start.
 pub struct Environment {
     /// Closes every connection. It stands for the SMTP server and the payment gateway.
     pub failing_address: String,
-    database: TestDatabase,
+    database_url: String,
     photo_directory: TempDir,
 }
 
@@ -23,7 +23,7 @@ impl Environment {
         tokio::spawn(async move { while listener.accept().await.is_ok() {} });
         Self {
             failing_address,
-            database: TestDatabase::create().await,
+            database_url: acquire_database().await,
             photo_directory: TempDir::new().unwrap(),
         }
     }
@@ -32,7 +32,7 @@ impl Environment {
         let address = &self.failing_address;
         let mut command = Command::new(env!("CARGO_BIN_EXE_rakurs-server"));
         command
-            .env("DATABASE_URL", &self.database.url)
+            .env("DATABASE_URL", &self.database_url)
             .env("LISTEN_ADDRESS", "127.0.0.1:0")
             .env("MAIL_FROM", "no-reply@example.com")
             .env("PAYMENT_GATEWAY_TOKEN", "gateway-token")

@@ -7,14 +7,14 @@ use rakurs_server::application::Application;
 use rakurs_server::auth::Role;
 use rakurs_server::auth::sessions::create_session;
 use rakurs_server::config::Config;
+use rakurs_server::mail::Mailer;
 use rakurs_server::state::AppState;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use url::Url;
 use uuid::Uuid;
 
-use super::TestClient;
-use super::database::TestDatabase;
+use super::{TestClient, acquire_database};
 
 /// The production application, with its own database, photo directory and fakes.
 pub struct TestApp {
@@ -23,7 +23,6 @@ pub struct TestApp {
     pub mailer: Arc<ConsoleMailer>,
     pub anonymous: TestClient,
     _photo_directory: TempDir,
-    _database: TestDatabase,
 }
 
 impl TestApp {
@@ -32,13 +31,13 @@ impl TestApp {
     }
 
     pub async fn start_with_config(change_config: impl FnOnce(&mut Config)) -> Self {
-        let database = TestDatabase::create().await;
+        let database_url = acquire_database().await;
         let photo_directory = TempDir::new().unwrap();
         let (fakes_listener, fakes_url) = bind_listener().await;
         let fakes = Fakes::start(fakes_listener, fakes_url, None).await.unwrap();
         let (listener, base_url) = bind_listener().await;
         let mut config =
-            build_dev_config(&database.url, &base_url, &fakes.url, photo_directory.path());
+            build_dev_config(&database_url, &base_url, &fakes.url, photo_directory.path());
         config.database_pool_size = 5;
         change_config(&mut config);
         let mailer = Arc::new(ConsoleMailer::default());
@@ -59,20 +58,12 @@ impl TestApp {
             mailer,
             anonymous,
             _photo_directory: photo_directory,
-            _database: database,
         }
     }
 
     /// Starts another server on the same database and photo directory, and returns its address.
     pub async fn start_second_instance(&self) -> (Application, Url) {
-        let (listener, url) = bind_listener().await;
-        let config = self.state.config.clone();
-        (
-            Application::start(config, self.mailer.clone(), listener)
-                .await
-                .unwrap(),
-            url,
-        )
+        start_instance(self.state.config.clone(), self.mailer.clone()).await
     }
 
     /// Signs in a new user who has no station.
@@ -122,6 +113,12 @@ impl TestApp {
             ..self.anonymous.clone()
         }
     }
+}
+
+pub async fn start_instance(config: Config, mailer: Arc<dyn Mailer>) -> (Application, Url) {
+    let (listener, url) = bind_listener().await;
+    let application = Application::start(config, mailer, listener).await;
+    (application.unwrap(), url)
 }
 
 pub async fn bind_listener() -> (TcpListener, Url) {

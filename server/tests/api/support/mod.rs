@@ -11,10 +11,10 @@ pub mod smtp_server;
 mod stations;
 mod wait;
 
-pub use app::{TestApp, bind_listener};
+pub use app::{TestApp, bind_listener, start_instance};
 pub use client::{TestClient, TestResponse};
 pub use cloud::{BROWSER, follow_callback};
-pub use database::TestDatabase;
+pub use database::{acquire_database, build_database_url};
 pub use event_socket::EventSocket;
 pub use inspection::TestInspection;
 pub use photo::{TestPhoto, encode_jpeg, generate_id};

@@ -42,6 +42,12 @@ impl TestClient {
             .await
     }
 
+    /// Confirms with `ПТО «Северный»` as a user would type it.
+    pub async fn delete_station(&self) {
+        let body = json!({ "stationName": " пто \"северный\"" });
+        self.post("/account/deletion", &body).await.expect_success();
+    }
+
     pub async fn remove_expert(&self, expert: &TestClient) -> TestResponse {
         self.delete(&format!("/station/experts/{}", expert.user_id))
             .await

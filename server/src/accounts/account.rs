@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::auth::{Caller, Role};
-use crate::http::{ApiResult, Json};
+use crate::http::{ApiResult, ErrorCode, Json, Problem};
 use crate::state::AppState;
 use crate::stations::{Station, load_station};
 
@@ -40,13 +40,14 @@ pub(super) async fn get_account(
     Ok(Json(load_account(&state.pool, caller.user_id).await?))
 }
 
-pub async fn load_account(pool: &PgPool, user_id: Uuid) -> anyhow::Result<Account> {
+pub async fn load_account(pool: &PgPool, user_id: Uuid) -> ApiResult<Account> {
     let row = sqlx::query!(
         r#"SELECT email, station_id, role AS "role: Role", created_at FROM users WHERE user_id = $1"#,
         user_id,
     )
-    .fetch_one(pool)
-    .await?;
+    .fetch_optional(pool)
+    .await?
+    .ok_or_else(|| Problem::new(ErrorCode::Unauthenticated, "the account was deleted during the request"))?;
     let station = match row.station_id.zip(row.role) {
         Some((station_id, role)) => Some(load_station(pool, station_id, role).await?),
         None => None,

@@ -1,8 +1,9 @@
 use std::path::{Path, PathBuf};
 
-use rakurs_server::accounts::purge_deleted_stations;
+use rakurs_server::accounts::{load_account, purge_deleted_stations};
 use rakurs_server::auth::purge_expired_codes;
 use rakurs_server::auth::sessions::create_session;
+use rakurs_server::http::ErrorCode;
 use rakurs_server::rate_limit::purge_expired_counters;
 use serde_json::json;
 
@@ -31,6 +32,17 @@ async fn deleting_a_user_without_a_station_leaves_no_row() {
     delete_user(&app.create_user().await).await;
 
     assert_eq!(app.dump_database().await, [""; 0]);
+}
+
+#[tokio::test]
+async fn account_deleted_after_authentication_is_reported_as_unauthenticated() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    delete_user(&user).await;
+
+    let result = load_account(&app.state.pool, user.user_id).await;
+
+    assert_eq!(result.err().unwrap().code, ErrorCode::Unauthenticated);
 }
 
 #[tokio::test]

@@ -1,9 +1,9 @@
 use chrono::{DateTime, Utc};
 use rakurs_dev::fakes::drive::{Fault, FaultKind};
-use rakurs_server::cloud::CloudProvider::Yandex;
+use rakurs_server::cloud::CloudProvider::{self, Yandex};
 use serde_json::{Value, json};
 
-use super::{PROVIDERS, start_with_drive};
+use super::start_with_drive;
 use crate::support::{TestApp, TestInspection};
 
 async fn skip_backoff(app: &TestApp) {
@@ -66,7 +66,7 @@ async fn retry_resets_the_attempts_and_delivers_at_once() {
 
 #[tokio::test]
 async fn full_drive_is_tried_again_after_16_minutes() {
-    for provider in PROVIDERS {
+    for provider in CloudProvider::ALL {
         let (app, client, account) = start_with_drive(provider).await;
         account.inject_fault(FaultKind::Full);
 

@@ -9,8 +9,6 @@ use rakurs_server::cloud::CloudProvider;
 
 use crate::support::{TestApp, TestClient};
 
-const PROVIDERS: [CloudProvider; 2] = [CloudProvider::Yandex, CloudProvider::Google];
-
 async fn start_with_drive(provider: CloudProvider) -> (TestApp, TestClient, Arc<FakeAccount>) {
     let app =
         TestApp::start_with_config(|config| config.cloud.drive_retry_period_seconds = 0).await;

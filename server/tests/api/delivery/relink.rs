@@ -1,7 +1,7 @@
-use rakurs_server::cloud::CloudProvider::{Google, Yandex};
+use rakurs_server::cloud::CloudProvider::{self, Google, Yandex};
 use serde_json::json;
 
-use super::{PROVIDERS, start_with_drive};
+use super::start_with_drive;
 use crate::support::{TestApp, TestClient, TestInspection, wait_until};
 
 async fn change_root_directory(client: &TestClient, root_directory: &str) {
@@ -36,7 +36,7 @@ async fn first_link_releases_a_held_inspection() {
 
 #[tokio::test]
 async fn relink_after_revocation_resumes_the_delivery() {
-    for provider in PROVIDERS {
+    for provider in CloudProvider::ALL {
         let (app, client, account) = start_with_drive(provider).await;
         account.revoke_tokens();
         let inspection = TestInspection::create_accepted(&client).await;
@@ -51,7 +51,7 @@ async fn relink_after_revocation_resumes_the_delivery() {
 
 #[tokio::test]
 async fn unfinished_inspection_follows_a_new_account_whole() {
-    for new_provider in PROVIDERS {
+    for new_provider in CloudProvider::ALL {
         let (app, client, _account) = start_with_drive(Yandex).await;
         let inspection = deliver_entry_photos(&client).await;
 
@@ -102,7 +102,7 @@ async fn retake_after_a_relink_goes_to_the_new_account_alone() {
 
 #[tokio::test]
 async fn new_inspection_uses_a_changed_root_directory() {
-    for provider in PROVIDERS {
+    for provider in CloudProvider::ALL {
         let (_app, client, account) = start_with_drive(provider).await;
         change_root_directory(&client, "Осмотры").await;
 

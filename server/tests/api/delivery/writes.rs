@@ -1,11 +1,11 @@
-use rakurs_server::cloud::CloudProvider::Yandex;
+use rakurs_server::cloud::CloudProvider::{self, Yandex};
 
-use super::{PROVIDERS, start_with_drive};
+use super::start_with_drive;
 use crate::support::{TestInspection, TestPhoto, wait_until};
 
 #[tokio::test]
 async fn accepted_inspection_reaches_the_drive() {
-    for provider in PROVIDERS {
+    for provider in CloudProvider::ALL {
         let (_app, client, account) = start_with_drive(provider).await;
 
         let inspection = TestInspection::create_accepted(&client).await;
@@ -58,7 +58,7 @@ async fn originals_are_kept_while_the_eighth_photo_is_missing() {
 
 #[tokio::test]
 async fn retake_overwrites_its_file() {
-    for provider in PROVIDERS {
+    for provider in CloudProvider::ALL {
         let (_app, client, account) = start_with_drive(provider).await;
         let mut inspection = TestInspection::create_accepted(&client).await;
         inspection.wait_until_archived().await;
@@ -72,7 +72,7 @@ async fn retake_overwrites_its_file() {
 
 #[tokio::test]
 async fn retake_during_the_write_of_version_1_ends_with_version_2() {
-    for provider in PROVIDERS {
+    for provider in CloudProvider::ALL {
         let (_app, client, account) = start_with_drive(provider).await;
         account.pause_requests();
         let mut inspection = TestInspection::create_accepted(&client).await;

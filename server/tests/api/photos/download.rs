@@ -19,7 +19,7 @@ async fn colleague_downloads_an_undelivered_photo() {
 #[tokio::test]
 async fn archived_photo_is_streamed_from_the_drive() {
     let app = TestApp::start().await;
-    for provider in [CloudProvider::Yandex, CloudProvider::Google] {
+    for provider in CloudProvider::ALL {
         let client = app.create_administrator().await;
         app.link_drive(&client, provider, "station").await;
         let inspection = TestInspection::create_accepted(&client).await;

@@ -10,7 +10,7 @@ use crate::support::acquire_database;
 
 /// What the production binary needs in order to start.
 pub struct Environment {
-    /// Closes every connection. It stands for the SMTP server and the payment gateway.
+    /// Closes every connection. It replaces the SMTP server and the payment gateway.
     pub failing_address: String,
     database_url: String,
     photo_directory: TempDir,

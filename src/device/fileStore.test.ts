@@ -20,6 +20,16 @@ test('a failed write leaves no file', async () => {
   expect(await fileStore.listFileNames('failed')).toEqual([]);
 });
 
+test('a partial write rejects and leaves no file', async () => {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (this: File) {
+    write.call(this, BYTES.slice(0, 2));
+  });
+
+  await expect(fileStore.writeFile('partial/a.jpg', BYTES)).rejects.toThrow('Incomplete write');
+  expect(await fileStore.listFileNames('partial')).toEqual([]);
+});
+
 test('a missing file is null, not an error', async () => {
   await fileStore.deleteFile('missing/a.jpg');
 

@@ -11,6 +11,14 @@ export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** On a nearly full disk, Android writes only a part of `bytes` and reports no error. */
+export function writeAllBytes(file: File, bytes: Uint8Array): void {
+  file.write(bytes);
+  if (file.size !== bytes.length) {
+    throw new Error(`Incomplete write: size=${file.size}, expected=${bytes.length}`);
+  }
+}
+
 export const fileStore: FileStore = {
   async writeFile(path, bytes) {
     // `write` works in place, so a crash could truncate the file; a rename cannot.
@@ -18,7 +26,7 @@ export const fileStore: FileStore = {
     const temporaryFile = getDocumentFile(temporaryPath);
     try {
       temporaryFile.create({ intermediates: true });
-      temporaryFile.write(bytes);
+      writeAllBytes(temporaryFile, bytes);
       await temporaryFile.move(getDocumentFile(path), { overwrite: true });
     } catch (error) {
       deleteIfPresent(getDocumentFile(temporaryPath));

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { deleteIfPresent } from './fileStore';
+import { deleteIfPresent, writeAllBytes } from './fileStore';
 
 export async function shareFile(fileName: string, bytes: Uint8Array): Promise<void> {
   // The receiving app may read the file after `shareAsync` resolves, so the next share deletes it.
@@ -9,6 +9,6 @@ export async function shareFile(fileName: string, bytes: Uint8Array): Promise<vo
   deleteIfPresent(directory);
   directory.create();
   const file = new File(directory, fileName);
-  file.write(bytes);
+  writeAllBytes(file, bytes);
   await shareAsync(file.uri);
 }

@@ -1,9 +1,10 @@
 import { File, Paths, type UploadOptions } from 'expo-file-system';
 
 import { fileStore } from './fileStore';
+import type { FileUpload } from './types';
 import { uploadFile } from './uploadFile';
 
-async function sendUpload(path: string, offset: number) {
+async function sendUpload(path: string, offset: number, overrides?: Partial<FileUpload>) {
   const sent: { bytes: number[]; options?: UploadOptions }[] = [];
   jest.spyOn(File.prototype, 'upload').mockImplementation(async function (
     this: File,
@@ -22,6 +23,7 @@ async function sendUpload(path: string, offset: number) {
     offset,
     signal,
     onProgress: jest.fn(),
+    ...overrides,
   });
   return sent;
 }
@@ -39,4 +41,16 @@ test('a resumed upload sends only the remainder, and leaves no temporary file', 
 
 test('a missing file is never handed to the native upload', async () => {
   await expect(sendUpload('photos/missing.jpg', 0)).rejects.toThrow('File does not exist');
+});
+
+test('progress after an abort is not reported', async () => {
+  const controller = new AbortController();
+  const onProgress = jest.fn();
+  const [request] = await sendUpload('photos/a.jpg', 0, { signal: controller.signal, onProgress });
+
+  request!.options!.onProgress!({ bytesSent: 1, totalBytes: 3 });
+  controller.abort();
+  request!.options!.onProgress!({ bytesSent: 3, totalBytes: 3 });
+
+  expect(onProgress.mock.calls).toEqual([[1]]);
 });

@@ -1,8 +1,9 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { ExpoCamera } from './ExpoCamera';
 import type { CameraHandle } from './types';
@@ -29,6 +30,14 @@ test('the capture has none of the options that leave pixels unrotated', async ()
   const { takePictureAsync } = await takePicture();
 
   expect(takePictureAsync).toHaveBeenLastCalledWith({ pictureRef: true, quality: 1 });
+});
+
+test('the picture size is limited on Android only, since iOS accepts only its presets', async () => {
+  await takePicture();
+
+  expect(screen.UNSAFE_getByType(CameraView).props.pictureSize).toBe(
+    Platform.OS === 'android' ? '4160x3120' : undefined,
+  );
 });
 
 test.each([

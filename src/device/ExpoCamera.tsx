@@ -1,9 +1,15 @@
 import { CameraView } from 'expo-camera';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { scalePicture } from './scalePicture';
 import type { CameraProps } from './types';
+
+/**
+ * Android takes the largest size up to this one, and by default the sensor's largest: a 50 MP
+ * picture decodes to 200 MB, twice that while it is rotated.
+ */
+const PICTURE_SIZE = Platform.select({ android: '4160x3120' });
 
 export function ExpoCamera({ ref, isTorchOn, onReady, onError }: CameraProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
@@ -22,6 +28,7 @@ export function ExpoCamera({ ref, isTorchOn, onReady, onError }: CameraProps): R
       style={StyleSheet.absoluteFill}
       facing="back"
       ratio="4:3"
+      pictureSize={PICTURE_SIZE}
       enableTorch={isTorchOn}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}

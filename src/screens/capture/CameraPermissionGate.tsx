@@ -13,7 +13,10 @@ export function CameraPermissionGate({ children }: PropsWithChildren): ReactNode
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => void cameraPermission.getStatus().then(setStatus), [cameraPermission]);
-  useForegroundEffect(() => void cameraPermission.getStatus().then(setStatus));
+  // Only a grant counts: closing the system dialog is a return to the foreground too.
+  useForegroundEffect(async () => {
+    if ((await cameraPermission.getStatus()) === 'granted') setStatus('granted');
+  });
 
   switch (status) {
     case null:

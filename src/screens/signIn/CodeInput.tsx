@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInputChangeEvent } from 'react-native';
+import { StyleSheet, type TextInputChangeEvent, type TextInputKeyPressEvent } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
 import { MAX_FONT_SCALE } from '../../components/ui/Text';
@@ -35,6 +35,14 @@ export function CodeInput({ isInvalid, onCodeChange }: CodeInputProps): ReactEle
     else onCodeChange(code);
   }
 
+  /** The library throws on Backspace when the previous cell has never had a value. */
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    const input = inputRef.current!;
+    const { focusedInput: index, otpText } = input.state;
+    if (index === 0 || otpText[index - 1] !== undefined) input.onKeyPress(event, index);
+    else if (event.nativeEvent.key === 'Backspace') input.inputs[index - 1]!.focus();
+  }
+
   return (
     <OtpTextInput
       key={paste.count}
@@ -43,6 +51,7 @@ export function CodeInput({ isInvalid, onCodeChange }: CodeInputProps): ReactEle
       inputCount={SIGN_IN_CODE_LENGTH}
       maxLength={undefined}
       onChange={handleChange}
+      onKeyPress={handleKeyPress}
       handleTextChange={handleTextChange}
       aria-label={t.signIn.code.cellLabel}
       keyboardType="number-pad"

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildAccount } from '../../testing/accounts';
 import { advanceTime, pressButton } from '../../testing/actions';
@@ -40,6 +40,29 @@ async function editCell(index: number, text: string) {
   });
   await advanceTime();
 }
+
+function pressBackspace(index: number) {
+  fireEvent(getCells()[index]!, 'focus');
+  fireEvent(getCells()[index]!, 'keyPress', { nativeEvent: { key: 'Backspace' } });
+}
+
+test('Backspace in an empty cell erases the previous digit', async () => {
+  await renderCodeScreen();
+  await editCell(0, '1');
+
+  pressBackspace(1);
+
+  expect(getCellValues().join('')).toBe('');
+});
+
+test('Backspace after a skipped cell keeps the typed digits', async () => {
+  await renderCodeScreen();
+  await editCell(0, '1');
+
+  pressBackspace(3);
+
+  expect(getCellValues().join('')).toBe('1');
+});
 
 test('submits the code after its sixth digit', async () => {
   const { submittedCodes } = await renderCodeScreen();

@@ -36,6 +36,7 @@ export async function createBrowserDevice(apiUrl: string): Promise<Device> {
     },
     PinMap: TilePinMap,
     playHaptic: () => {},
+    setNativeTheme: () => {},
     openSystemSettings() {
       setConditions({ cameraPermission: 'granted', locationPermission: 'granted' });
       // The app sees this event as a return to the foreground.

@@ -6,6 +6,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from '
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useDevice } from '../contexts/AppContext';
 import { usePreference } from '../hooks/usePreference';
 import { LanguageContext } from '../i18n';
 import { darkPalette, lightPalette, PaletteContext } from '../theme';
@@ -24,6 +25,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
       }),
   );
 
+  const device = useDevice();
   const [languagePreference] = usePreference('language');
   const systemLanguage = useLocales()[0].languageCode === 'ru' ? 'ru' : 'en';
 
@@ -33,6 +35,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
   const palette = isDark ? darkPalette : lightPalette;
 
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
+  useEffect(() => device.setNativeTheme(themePreference), [device, themePreference]);
 
   return (
     <QueryClientProvider client={queryClient}>

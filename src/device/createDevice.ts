@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Camera } from 'expo-camera';
 import * as Crypto from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 
 import { ExpoCamera } from './ExpoCamera';
 import { fileStore } from './fileStore';
@@ -42,6 +42,8 @@ export function createDevice(apiUrl: string, PinMap: Device['PinMap']): Device {
     location: locationProvider,
     PinMap,
     playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     openSystemSettings: () => void Linking.openSettings(),
     shareFile,
     shareText: async (message) => void (await Share.share({ message })),

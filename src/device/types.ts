@@ -21,6 +21,8 @@ export interface Device extends HeadlessDevice {
   location: LocationProvider;
   PinMap: ComponentType<PinMapProps>;
   playHaptic(kind: 'shutter' | 'success' | 'warning'): void;
+  /** Applies to what the system draws for the app: the keyboard, menus and the share sheet. */
+  setNativeTheme(theme: 'system' | 'light' | 'dark'): void;
   openSystemSettings(): void;
   shareFile(fileName: string, bytes: Uint8Array): Promise<void>;
   shareText(text: string): Promise<void>;

@@ -1,9 +1,20 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has the screen reader say `message` whenever it changes. iOS has no live regions. */
+/** Has the screen reader say `message`. Unless queued, it would interrupt VoiceOver's last one. */
+export function announceMessage(message: string): void {
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  } else {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
+
+/** Announces `message` whenever it changes on the focused screen. iOS has no live regions. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && isFocused) announceMessage(message);
+  }, [message, isFocused]);
 }

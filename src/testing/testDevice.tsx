@@ -45,6 +45,7 @@ export function createTestDevice() {
     },
     PinMap: TestPinMap,
     playHaptic: jest.fn(),
+    setNativeTheme: jest.fn(),
     openSystemSettings: jest.fn(),
     shareFile: jest.fn(async (_fileName: string, _bytes: Uint8Array) => {}),
     shareText: jest.fn(async (_text: string) => {}),

@@ -10,10 +10,16 @@ const HEIGHTS = { small: 26, medium: 34, large: 60 };
 interface PlateBadgeProps {
   plate: string;
   size?: keyof typeof HEIGHTS;
+  /** False inside a button: TalkBack leaves a focusable child out of the button's name. */
+  isFocusable?: boolean;
 }
 
 /** A picture of the plate, so it keeps its proportions at any system text size. */
-export function PlateBadge({ plate, size = 'medium' }: PlateBadgeProps): ReactElement {
+export function PlateBadge({
+  plate,
+  size = 'medium',
+  isFocusable = true,
+}: PlateBadgeProps): ReactElement {
   const t = useTranslation();
   const height = HEIGHTS[size];
   const russianPlate = parseRussianPlate(plate);
@@ -28,7 +34,7 @@ export function PlateBadge({ plate, size = 'medium' }: PlateBadgeProps): ReactEl
 
   return (
     <View
-      accessible
+      accessible={isFocusable}
       role="img"
       aria-label={t.inspection.plateLabel(plate)}
       style={[styles.plate, { height, padding: borderWidth, borderRadius: height * 0.18 }]}

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, usePalette } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { PullToRefresh } from './PullToRefresh';
 
 interface ScreenProps {
@@ -36,13 +37,12 @@ export function Screen({
       {header}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}

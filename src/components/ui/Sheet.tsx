@@ -1,10 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../../i18n';
 import { radii, spacing, usePalette } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -25,10 +27,12 @@ export function Sheet({
   const t = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const animationType = useReducedMotion() ? 'none' : 'fade';
   return (
     <Modal
-      visible={isVisible}
+      // When a link covers the screen, Android would close the dialog for good and iOS keep it on top.
+      visible={isVisible && isFocused}
       aria-label={title}
       animationType={animationType}
       onRequestClose={onClose}
@@ -50,6 +54,7 @@ export function Sheet({
           style={StyleSheet.absoluteFill}
         />
         <View
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { backgroundColor: palette.surface, borderColor: palette.border }]}
         >
           <Row justify="space-between" style={styles.header}>
@@ -63,13 +68,12 @@ export function Sheet({
               onPress={onClose}
             />
           </Row>
-          <ScrollView
+          <FormScrollView
             bounces={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>

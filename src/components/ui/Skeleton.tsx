@@ -19,6 +19,7 @@ export function Skeleton({ height, width }: SkeletonProps): ReactElement {
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t.common.loading}
       style={{ height, width, opacity, backgroundColor, borderRadius: radii.md }}

@@ -1,9 +1,10 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type ReactElement, type Ref, use, useRef, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { inputTextStyle, radii, spacing, touchSizes, usePalette } from '../../theme';
-import { Column, Row } from './Layout';
+import { FocusedFieldContext } from './FormScrollView';
+import { Row } from './Layout';
 import { MAX_FONT_SCALE, Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
@@ -27,6 +28,8 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = use(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? palette.accent : palette.borderStrong;
   const colors = {
@@ -38,7 +41,7 @@ export function TextField({
   useAnnouncement(error);
 
   return (
-    <Column gap="xs">
+    <View ref={fieldRef} style={styles.field}>
       <Row gap="sm" justify="space-between">
         <Text variant="detailStrong" color="textSecondary">
           {label}
@@ -57,10 +60,12 @@ export function TextField({
         cursorColor={palette.accent}
         onFocus={(event) => {
           setIsFocused(true);
+          setFocusedField(fieldRef.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          setFocusedField(null);
           onBlur?.(event);
         }}
         style={[styles.input, colors, props.multiline && styles.multiline, style]}
@@ -71,11 +76,12 @@ export function TextField({
           {description}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
   counter: { flexShrink: 0 },
   input: {
     minHeight: touchSizes.primary,

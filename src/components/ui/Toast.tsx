@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -14,7 +15,7 @@ type ToastTone = 'success' | 'warning' | 'danger';
 
 export function showToast(message: string, tone: ToastTone = 'success'): void {
   showMessage({ message, type: tone });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 export function ToastHost(): ReactElement {

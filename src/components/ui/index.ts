@@ -23,5 +23,5 @@ export { TabHeader } from './TabHeader';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { showToast, ToastHost } from './Toast';
-export { Touchable } from './Touchable';
+export { TAB_ROLE, Touchable } from './Touchable';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';

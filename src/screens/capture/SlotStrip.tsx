@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { VehicleOutline } from '../../components/artwork/VehicleOutline';
 import { Thumbnail } from '../../components/inspection/Thumbnail';
-import { Column, Icon, Row, Text, Touchable } from '../../components/ui';
+import { Column, Icon, Row, TAB_ROLE, Text, Touchable } from '../../components/ui';
 import { findPhoto, type Inspection, isSlotLocked } from '../../domain/inspection';
 import { getSlotPhase, getSlotSide, listPhaseSlots, type Slot } from '../../domain/slots';
 import { useTranslation } from '../../i18n';
@@ -65,7 +65,7 @@ function SlotTile({
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={photo ? `${describeSlot(slot, t)}, ${t.capture.taken}` : describeSlot(slot, t)}
       aria-selected={slot === currentSlot}
       disabled={isLocked}

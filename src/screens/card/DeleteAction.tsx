@@ -14,7 +14,15 @@ export function DeleteAction({ inspection }: { inspection: Inspection }): ReactE
   const { editor } = useServices();
   const { user } = useMembership();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useLocalSave(() => editor.deleteInspection(inspection.id), goBack);
+  const deletion = useLocalSave(() => editor.deleteInspection(inspection.id));
+
+  /** The card closes first, or it would slide away showing "not found". */
+  function handleConfirm(): void {
+    setIsConfirming(false);
+    goBack();
+    deletion.mutate();
+  }
+
   if (!canDeleteInspection(inspection, user)) return null;
 
   const { action, title, message } = isDraft(inspection) ? card.deleteDraft : card.deleteAccepted;
@@ -33,8 +41,7 @@ export function DeleteAction({ inspection }: { inspection: Inspection }): ReactE
         title={title}
         message={message(inspection.plate, inspection.photos.length)}
         confirmLabel={card.delete}
-        isLoading={deletion.isPending}
-        onConfirm={deletion.mutate}
+        onConfirm={handleConfirm}
         onClose={() => setIsConfirming(false)}
       />
     </>

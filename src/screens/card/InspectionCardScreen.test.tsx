@@ -65,6 +65,17 @@ test('deleting a draft deletes its photos and returns to the Log', async () => {
   expect(router.getPathname()).toBe('/');
 });
 
+test('a failed deletion says so, and keeps the photos', async () => {
+  const { device } = await renderInspections([buildDraft({ photos: buildPhotos({}, 2) })], { url });
+  device.files.writeFile = () => Promise.reject(new Error('ENOSPC'));
+
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  expect(await device.files.listFileNames('photos')).toHaveLength(2);
+});
+
 test.each([
   ['their own draft', buildDraft(), 1],
   ['a colleague’s draft', buildDraft({ expertId: 'user-2' }), 0],

@@ -30,7 +30,8 @@ export function InspectionSummary({ inspection }: { inspection: Inspection }): R
   const progress = acceptedAt
     ? `${t.card.acceptedAt(t.format.time(toStationTime(acceptedAt, utcOffsetMinutes)))} · ${t.inspection.uploadedCount(photos.filter(isOnDrive).length, inspection.destinations.length > 1 ? null : provider)}`
     : t.inspection.takenCount(photos.length);
-  useAnnouncement(progress);
+  // One announcement for each delivered photo would occupy the screen reader for a minute.
+  useAnnouncement(acceptedAt === null || inspection.uploadedAt !== null ? progress : null);
 
   function describeExit(): string {
     if (!exitTime) return '';

@@ -26,7 +26,7 @@ export const AcceptedRow = memo(function AcceptedRow({
         <Thumbnail inspectionId={id} photo={photos[0]!} width={72} />
         <Column gap="xs" isFlexible>
           <Row gap="xs" justify="space-between" canWrap>
-            <PlateBadge plate={plate} size="small" />
+            <PlateBadge plate={plate} size="small" isFocusable={false} />
             <StatusBadge inspection={inspection} />
           </Row>
           <Row justify="space-between">

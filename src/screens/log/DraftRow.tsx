@@ -25,7 +25,7 @@ export const DraftRow = memo(function DraftRow({
     <Card border="borderStrong" style={styles.card}>
       <Touchable onPress={() => router.navigate(getCardRoute(id))} style={styles.summary}>
         <Row gap="sm" justify="space-between" canWrap>
-          <PlateBadge plate={plate} />
+          <PlateBadge plate={plate} isFocusable={false} />
           <StatusBadge inspection={inspection} />
         </Row>
       </Touchable>

@@ -27,7 +27,7 @@ const ENDED_ACCOUNT = buildAccount({ station: { trialEndsAt: '2020-01-01T00:00:0
 
 function listPlates() {
   return screen
-    .queryAllByRole('img', { name: /^Plate/ })
+    .queryAllByLabelText(/^Plate/)
     .map((badge) => badge.props['aria-label'].slice('Plate '.length));
 }
 

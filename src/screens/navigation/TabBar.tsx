@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Text, Touchable } from '../../components/ui';
+import { Icon, Row, TAB_ROLE, Text, Touchable } from '../../components/ui';
 import { countPendingPhotos } from '../../domain/inspection';
 import { usePendingInspections } from '../../hooks/useInspections';
 import { useTranslation } from '../../i18n';
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}

@@ -7,6 +7,8 @@ export function useStackOptions(): NativeStackNavigationOptions {
   return {
     headerShown: false,
     animation: useReducedMotion() ? 'none' : 'slide_from_right',
+    // By default, iOS 26 goes back on any swipe to the right, also on the map and in the viewer.
+    fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: usePalette().page },
   };
 }

@@ -29,7 +29,7 @@ export const QueueGroup = memo(function QueueGroup({
         style={styles.summary}
       >
         <Row gap="sm" justify="space-between" canWrap>
-          <PlateBadge plate={inspection.plate} />
+          <PlateBadge plate={inspection.plate} isFocusable={false} />
           <StatusBadge inspection={inspection} />
         </Row>
         <SlotProgressBar inspection={inspection} />

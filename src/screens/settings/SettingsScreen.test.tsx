@@ -113,6 +113,14 @@ test('the theme applies at once', async () => {
   });
 });
 
+test('the theme also applies to the keyboard and system dialogs', async () => {
+  const { device } = await renderSettings();
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  expect(device.setNativeTheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('the language applies at once', async () => {
   await renderSettings();
 

@@ -26,8 +26,8 @@ export function SignInScreen(): ReactElement {
 
   function handleSubmit(): void {
     setIsSubmitted(true);
-    // On a small screen, the keyboard covers the checkbox.
-    if (!hasConsented) Keyboard.dismiss();
+    // The keyboard can cover the checkbox, and the next screen avoids only one that opens later.
+    if (email || !hasConsented) Keyboard.dismiss();
     if (email && hasConsented && !request.isPending) request.mutate(email);
   }
 

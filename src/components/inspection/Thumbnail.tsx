@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Photo } from '../../domain/inspection';
 import { getSlotSide } from '../../domain/slots';
-import { usePhotoSource } from '../../hooks/usePhotoSource';
+import { getCachePolicy, usePhotoSource } from '../../hooks/usePhotoSource';
 import { radii, usePalette } from '../../theme';
 import { VehicleOutline } from '../artwork/VehicleOutline';
 
@@ -34,6 +34,7 @@ export function Thumbnail({ inspectionId, photo, width }: ThumbnailProps): React
       {source && (
         <Image
           source={source}
+          cachePolicy={getCachePolicy(source)}
           recyclingKey={photo.id}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}

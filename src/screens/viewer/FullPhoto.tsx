@@ -7,7 +7,7 @@ import { OverlayLabel } from '../../components/inspection/OverlayLabel';
 import { Column, Notice } from '../../components/ui';
 import type { Photo } from '../../domain/inspection';
 import { getSlotSide } from '../../domain/slots';
-import { usePhotoSource } from '../../hooks/usePhotoSource';
+import { getCachePolicy, usePhotoSource } from '../../hooks/usePhotoSource';
 import { useTranslation } from '../../i18n';
 import { describeSlot } from '../../i18n/describeSlot';
 import { mediaPalette, spacing } from '../../theme';
@@ -50,6 +50,7 @@ export function FullPhoto({ inspectionId, photo, onSwipe }: FullPhotoProps): Rea
         {loadState !== 'failed' && (
           <Image
             source={source}
+            cachePolicy={getCachePolicy(source)}
             contentFit="contain"
             allowDownscaling={false}
             accessibilityLabel=""

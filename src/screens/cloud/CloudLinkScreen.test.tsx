@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildAccount } from '../../testing/accounts';
 import { renderApp } from '../../testing/renderApp';
 import { buildCloudSettings, renderCloudLink } from '../../testing/renderCloudLink';
-import { pressButton } from '../../testing/renderSubscription';
+import { pressButton } from '../../testing/actions';
 import { createProblemResponse } from '../../testing/stubServer';
 
 const FAILING_LOAD = { 'GET /cloud': () => createProblemResponse(500, 'internal') };

@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
 import { renderCloudLink } from '../../testing/renderCloudLink';
-import { advanceTime, pressButton } from '../../testing/renderSubscription';
+import { advanceTime, pressButton } from '../../testing/actions';
 import { createProblemResponse } from '../../testing/stubServer';
 
 jest.mock('expo-web-browser', () => ({

@@ -4,8 +4,6 @@ use std::time::Duration;
 
 use axum::extract::State;
 use axum::http::StatusCode;
-use axum::http::header::CACHE_CONTROL;
-use axum::response::IntoResponse;
 use sqlx::Connection;
 use utoipa_axum::routes;
 
@@ -22,8 +20,8 @@ pub fn build_public_routes() -> ApiRouter {
 
 /// Answers while the process runs, also to HEAD. Phones probe their connection with it.
 #[utoipa::path(get, path = "/health", responses((status = NO_CONTENT)))]
-async fn check_health() -> impl IntoResponse {
-    (StatusCode::NO_CONTENT, [(CACHE_CONTROL, "no-store")])
+async fn check_health() -> StatusCode {
+    StatusCode::NO_CONTENT
 }
 
 /// Answers 503 unless the database responds.

@@ -2,7 +2,7 @@
 
 use axum::extract::State;
 use axum::http::header::{
-    CACHE_CONTROL, CONTENT_SECURITY_POLICY, CONTENT_TYPE, REFERRER_POLICY, X_CONTENT_TYPE_OPTIONS,
+    CONTENT_SECURITY_POLICY, CONTENT_TYPE, REFERRER_POLICY, X_CONTENT_TYPE_OPTIONS,
 };
 use axum::response::IntoResponse;
 use chrono::{DateTime, TimeDelta, Utc};
@@ -93,7 +93,6 @@ pub(super) async fn download_receipt(
     .ok_or_else(|| Problem::not_found("receipt"))?;
     let document = gateway::fetch_receipt(&state, &sbp_payment_id).await?;
     let headers = [
-        (CACHE_CONTROL, "no-store"),
         (CONTENT_SECURITY_POLICY, DOCUMENT_POLICY),
         (REFERRER_POLICY, "no-referrer"),
         (X_CONTENT_TYPE_OPTIONS, "nosniff"),

@@ -6,11 +6,12 @@ use std::time::Duration;
 use axum::Router;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
 use axum::http::HeaderValue;
-use axum::http::header::{DATE, RETRY_AFTER};
+use axum::http::header::{CACHE_CONTROL, DATE, RETRY_AFTER};
 use axum::response::{IntoResponse, Response};
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::cors::{AllowHeaders, AllowMethods, CorsLayer};
 use tower_http::request_id::{MakeRequestUuid, PropagateRequestIdLayer, SetRequestIdLayer};
+use tower_http::set_header::SetResponseHeaderLayer;
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
 use tracing::{Level, Span};
 
@@ -25,9 +26,13 @@ pub fn apply_layers(router: Router, allowed_origins: &[HeaderValue]) -> Router {
         .make_span_with(create_request_span)
         .on_response(DefaultOnResponse::new().level(Level::INFO))
         .on_failure(());
+    // Without the header, iOS may keep a response in its disk cache after sign-out.
+    let no_store_layer =
+        SetResponseHeaderLayer::if_not_present(CACHE_CONTROL, HeaderValue::from_static("no-store"));
     router
         .layer(DefaultBodyLimit::max(MAX_JSON_BYTE_COUNT))
         .layer(CatchPanicLayer::custom(create_panic_response))
+        .layer(no_store_layer)
         .layer(build_cors_layer(allowed_origins))
         .layer(trace_layer)
         .layer(PropagateRequestIdLayer::x_request_id())

@@ -100,3 +100,21 @@ async fn cacheable_url_never_serves_another_version() {
         .await
         .assert_problem(404, "notFound");
 }
+
+#[tokio::test]
+async fn photo_requested_by_its_id_is_cacheable() {
+    let app = TestApp::start().await;
+    let inspection = TestInspection::create_accepted(&app.create_administrator().await).await;
+    let path = format!(
+        "{}?photoId={}",
+        inspection.get_photo_path(0),
+        inspection.photos[0].id
+    );
+
+    let response = inspection.client.get(&path).await;
+
+    assert_eq!(
+        response.headers["cache-control"],
+        "private, max-age=31536000, immutable"
+    );
+}

@@ -80,3 +80,12 @@ async fn stalled_json_body_times_out() {
 
     assert_eq!(request.read_line().await, "HTTP/1.1 408 Request Timeout");
 }
+
+#[tokio::test]
+async fn response_is_not_cacheable_by_default() {
+    let app = TestApp::start().await;
+
+    let response = app.create_user().await.get("/account").await;
+
+    assert_eq!(response.headers["cache-control"], "no-store");
+}

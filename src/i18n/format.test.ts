@@ -8,7 +8,7 @@ test.each([
   [11, 'через 11 дней'],
   [21, 'через 21 день'],
 ])('Russian has the plural form for %d', (dayCount, expected) => {
-  expect(ru.log.accessEnding.trial(dayCount)).toContain(expected);
+  expect(ru.log.accessEnding.paid(dayCount)).toContain(expected);
 });
 
 test('a Russian date has the month in the genitive', () => {

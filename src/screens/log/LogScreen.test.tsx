@@ -7,6 +7,7 @@ import {
   buildPhotos,
   buildUnsentInspection,
   buildUploadedInspection,
+  convertToRemote,
 } from '../../testing/inspections';
 import { renderInspections } from '../../testing/renderInspections';
 
@@ -82,4 +83,27 @@ test('after the trial, a link cannot open New inspection', async () => {
   await renderInspections(INSPECTIONS, { account: ENDED_ACCOUNT, url: '/new-inspection' });
 
   expect(screen.getByRole('heading', { name: 'Log' })).toBeOnTheScreen();
+});
+
+test('the end of a full cache continues with older inspections from the server', async () => {
+  const cached = Array.from({ length: 1000 }, (_, index) =>
+    buildUploadedInspection({ id: `cached-${index}` }),
+  );
+  const older = convertToRemote(
+    buildUploadedInspection({ id: 'older', entryStartedAt: '2026-01-09T08:00:00Z' }),
+  );
+  const { services } = await renderInspections(cached, {
+    routes: {
+      'GET /inspections': ({ url }) => ({
+        items: url.includes('before=cached-999') ? [older] : [],
+        hasMore: false,
+        changeCursor: 1,
+      }),
+    },
+  });
+
+  fireEvent(screen.getByLabelText('Search by plate'), 'endReached');
+  await advanceTime();
+
+  expect(services.repository.getInspections().has('older')).toBe(true);
 });

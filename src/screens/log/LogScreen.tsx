@@ -33,6 +33,7 @@ export function LogScreen(): ReactElement {
   const isReadOnly = useAccessPeriod().kind === 'ended';
   const [isRenewVisible, setIsRenewVisible] = useState(false);
   const log = useLog();
+  const hasNoMatch = log.items.length === 0 && !log.isLoading && !log.hasLoadFailed;
 
   const newInspectionButton = {
     label: t.log.newInspection,
@@ -89,7 +90,7 @@ export function LogScreen(): ReactElement {
               </Column>
             }
             ListEmptyComponent={
-              log.isLoading ? null : (
+              hasNoMatch ? (
                 <EmptyState
                   illustration="noMatch"
                   title={t.log.noMatch.title}
@@ -102,7 +103,7 @@ export function LogScreen(): ReactElement {
                     onPress={log.resetCriteria}
                   />
                 </EmptyState>
-              )
+              ) : null
             }
             ListFooterComponent={loadingState}
             onEndReached={log.loadOlderPage}
@@ -113,7 +114,7 @@ export function LogScreen(): ReactElement {
             keyboardDismissMode="on-drag"
             contentContainerStyle={styles.list}
           />
-          <Button {...newInspectionButton} style={styles.floatingButton} />
+          {!hasNoMatch && <Button {...newInspectionButton} style={styles.floatingButton} />}
         </>
       )}
       <RenewSheet isVisible={isRenewVisible} onClose={() => setIsRenewVisible(false)} />

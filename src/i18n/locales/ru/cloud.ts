@@ -1,7 +1,7 @@
 import type { cloud as english } from '../en/cloud';
 
 export const cloud: typeof english = {
-  title: 'Облако',
+  title: 'Облачный диск',
   skip: 'Пропустить',
   done: 'Готово',
   linkProvider: (provider) => `Подключить ${provider}`,
@@ -20,16 +20,16 @@ export const cloud: typeof english = {
   states: { linked: 'Подключён', relinkRequired: 'Нет доступа', full: 'Нет места' },
   problems: {
     relinkRequired: {
-      title: 'Переподключите облако',
+      title: 'Подключите диск заново',
       message: 'Ракурс потерял доступ к диску. Фото целы и загрузятся после подключения.',
     },
     full: {
-      title: 'Облако заполнено',
+      title: 'Диск заполнен',
       message:
         'Освободите место и очистите корзину или смените диск. Фото целы, загрузка продолжится сама.',
     },
     fullWithFreeSpace: {
-      title: 'Облако заполнено',
+      title: 'Диск заполнен',
       message:
         'Место уже есть, загрузка повторится сама. Если не пройдёт, исчерпан лимит Яндекса на загрузку за 30 дней: подождите или смените диск.',
     },

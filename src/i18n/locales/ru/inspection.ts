@@ -38,7 +38,7 @@ export const inspection: typeof english = {
     },
     serverUnreachable: {
       title: 'Нет связи с сервером',
-      remedy: 'Фото сохранены на телефоне. Приложение повторит отправку само.',
+      remedy: 'Фото сохранены на телефоне. Отправим их позже.',
     },
     signedOut: { title: 'Вход не выполнен', remedy: 'Войдите, и загрузка продолжится.' },
     noCloud: {
@@ -63,7 +63,7 @@ export const inspection: typeof english = {
     },
     driveRejected: {
       title: 'Диск не принял файл',
-      remedy: 'Фото сохранены на нашем сервере. Проверьте папку на диске и повторите.',
+      remedy: 'Фото сохранены на нашем сервере. Проверьте папку на диске.',
     },
     subscriptionExpired: {
       title: 'Подписка закончилась',
@@ -83,7 +83,7 @@ export const inspection: typeof english = {
     },
     transferFailed: {
       title: 'Отправка прервалась',
-      remedy: 'Фото сохранены на телефоне. Приложение повторит отправку само.',
+      remedy: 'Фото сохранены на телефоне. Отправим их позже.',
     },
     fileDamaged: {
       title: 'Нужно переснять',

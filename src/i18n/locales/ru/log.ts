@@ -34,7 +34,7 @@ export const log: typeof english = {
   worksOffline: 'Снимать можно и без неё',
   openInspection: 'Открыть осмотр',
   accessEnding: {
-    trial: (dayCount) => `Пробный период закончится через ${formatDayCount(dayCount)}`,
+    trial: (dayCount) => `Пробный период: ещё ${formatDayCount(dayCount)}`,
     paid: (dayCount) => `Подписка закончится через ${formatDayCount(dayCount)}`,
   },
   readOnly: { title: 'Только просмотр', message: 'Для новых осмотров нужна подписка.' },

@@ -12,7 +12,7 @@ export const settings: typeof english = {
   },
   cloud: {
     title: 'Облачный диск',
-    notLinked: 'Облако не подключено',
+    notLinked: 'Не подключён',
     states: { linked: 'подключён', relinkRequired: 'подключите заново', full: 'нет места' },
   },
   invite: {

@@ -6,15 +6,24 @@ import { APP_PORT, APP_URL, DATABASE_URL, SERVER_URLS } from './e2e/support/envi
 
 const BUILD_TIMEOUT_MS = 20 * 60_000;
 
+/** The headless shell is the same engine without the browser's own UI, and starts pages faster. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser || command -v google-chrome', {
+  execSync(CHROMIUM_COMMANDS.map((name) => `command -v ${name}`).join(' || '), {
     encoding: 'utf8',
   }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
@@ -29,7 +38,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumPath,
-      args: ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+      args: [
+        '--disable-gpu',
+        '--no-proxy-server',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ],
     },
   },
   webServer: [

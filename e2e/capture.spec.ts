@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { expect, expectText, getVisibleText, setConditions, tapButton, test } from './support/app';
 import {
   openCard,
@@ -111,3 +113,32 @@ test('a corrected plate names the files on the drive', async ({ page }) => {
     (await drive.listFiles()).filter(({ path }) => /\/К482МН799_\d{4}\/.*_К482МН799_/.test(path)),
   ).toHaveLength(8);
 });
+
+for (const orientation of [3, 6, 8]) {
+  test(`a source with EXIF orientation ${orientation} is saved upright`, async ({ page }) => {
+    const halfRedSvg =
+      '<svg width="80" height="60"><rect width="40" height="60" fill="red"/></svg>';
+    const source = await sharp(Buffer.from(halfRedSvg))
+      .withMetadata({ orientation })
+      .jpeg()
+      .toBuffer();
+    await openLinkedStation(page, {
+      conditions: { cameraImageUrl: `data:image/jpeg;base64,${source.toString('base64')}` },
+    });
+
+    await seedInspection(page, 'А123ВС 77', 1);
+
+    const bytes = await page.evaluate(async () => {
+      const { files } = window.rakurs.device;
+      return [...(await files.readFile(`photos/${(await files.listFileNames('photos'))[0]}`))!];
+    });
+    const saved = sharp(Buffer.from(bytes));
+    const [topLeftRed] = await saved.clone().raw().toBuffer();
+    expect(await saved.metadata()).toMatchObject({
+      orientation: 1,
+      width: orientation === 3 ? 80 : 60,
+    });
+    // Only a clockwise quarter turn brings the source's left half to the top left.
+    expect(topLeftRed! > 128).toBe(orientation === 6);
+  });
+}

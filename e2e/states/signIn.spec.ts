@@ -1,6 +1,7 @@
 import { expect, expectText, openApp, tapButton, test } from '../support/app';
 import { captureState } from '../support/captureState';
 import { SERVER_URLS } from '../support/environment';
+import { seedInspection } from '../support/inspections';
 import { createAddress, createAdministrator, createExpert } from '../support/server';
 import { getCodeCells, receiveCode, submitEmail } from '../support/signIn';
 
@@ -70,6 +71,7 @@ test('removed expert', async ({ page }) => {
   const administrator = await createAdministrator();
   const login = await createExpert(administrator);
   await openApp(page, { login });
+  await seedInspection(page, 'А123ВС 77', 2);
 
   await administrator.client.DELETE('/station/experts/{id}', {
     params: { path: { id: login.account.user.id } },

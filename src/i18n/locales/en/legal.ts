@@ -32,7 +32,7 @@ export const legal = {
       },
       deletion: {
         title: 'Deleting your data',
-        text: 'To withdraw your consent, request account deletion in Settings. An expert’s inspections stay with the station, without an author. An administrator’s request deletes the whole station. Access ends at once, and our server’s records are removed within 30 days. Files on the drive stay.',
+        text: 'To withdraw your consent, request account deletion in Settings. An expert’s inspections stay with the station, without an author. An administrator’s request deletes the whole station, with its experts’ accounts. Access ends at once, and our server’s records are removed within 30 days. Files on the drive stay.',
       },
     },
   },

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDateDirectoryName, getDirectoryName, getDriveFileName, getFileName } from './fileNames';
 import { normalizePlate, validatePlate } from './plate';

@@ -53,7 +53,7 @@ export function getInspectionDelay(
 }
 
 /** Returns why `photo` is not moving towards the drive, or null if nothing stops it. */
-export function getPhotoDelay(
+function getPhotoDelay(
   inspection: Inspection,
   photo: Photo,
   { hold, hasCloudLink }: QueueConditions,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { type Slot, SLOTS } from '../../domain/slots';
 import { captureDraft, keepPhoto } from '../../testing/inspections';

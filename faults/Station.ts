@@ -1,4 +1,6 @@
-import { FakeDriveAccount } from '../dev/fakeDrive';
+import pLimit from 'p-limit';
+
+import { type DriveFile, FakeDriveAccount } from '../dev/fakeDrive';
 import { createStation, joinStation, type Login, signIn } from '../dev/logins';
 import { createMemoryDevice } from '../dev/memory/memoryDevice';
 import type { Account, CloudProvider } from '../src/api/types';
@@ -24,6 +26,8 @@ export class Station {
   /** One for each kept photo that a phone has deleted. */
   readonly deletionChecks: Promise<Violation[]>[] = [];
   private linkedDrive?: FakeDriveAccount;
+  private readonly listExclusively = pLimit(1);
+  private lastListing = Promise.resolve<DriveFile[][]>([]);
 
   constructor(
     readonly name: string,
@@ -55,6 +59,16 @@ export class Station {
     // The phone may lag behind, and a needless relink would requeue a stuck job.
     const login = await this.signIn('admin');
     if (needsLink(login.account)) this.linkedDrive = await drive.linkStation(login);
+  }
+
+  /** Returns each account's files. A cleanup causes hundreds of calls, which share the next listing. */
+  listDriveFiles(): Promise<DriveFile[][]> {
+    if (this.listExclusively.pendingCount === 0) {
+      this.lastListing = this.listExclusively(() =>
+        Promise.all(this.drives.map((drive) => drive.listFiles())),
+      );
+    }
+    return this.lastListing;
   }
 
   private signIn(role: 'admin' | 'expert'): Promise<Login> {

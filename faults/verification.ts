@@ -9,7 +9,7 @@ import type { Violation } from './violations';
 
 export async function checkDrives(station: Station): Promise<Violation[]> {
   const { ledger } = station;
-  const listings = await listDriveFiles(station);
+  const listings = await station.listDriveFiles();
   const allFiles = listings.flat();
   const violations: Violation[] = [];
   const expectedPaths = new Set<string>();
@@ -42,7 +42,7 @@ export async function checkDeletion(station: Station, photo: KeptPhoto): Promise
   const entry = station.ledger.entries.get(photo.inspectionId)!;
   if (entry.state === 'discarded') return [];
   const path = station.ledger.getDrivePath(entry, photo.slot);
-  const checksums = listChecksums((await listDriveFiles(station)).flat(), path);
+  const checksums = listChecksums((await station.listDriveFiles()).flat(), path);
 
   const photos = listSlotPhotos(entry, photo.slot);
   const deletedIndex = photos.indexOf(photo);
@@ -94,10 +94,6 @@ function classifySlot(
 function hasAllCurrentPhotos(files: DriveFile[], entry: LedgerEntry): boolean {
   const checksums = new Set(files.map(({ sha256 }) => sha256));
   return SLOTS.every((slot) => checksums.has(listSlotPhotos(entry, slot)[0]!.sha256));
-}
-
-function listDriveFiles({ drives }: Station): Promise<DriveFile[][]> {
-  return Promise.all(drives.map((drive) => drive.listFiles()));
 }
 
 function listChecksums(files: DriveFile[], path: string): string[] {

@@ -1,4 +1,6 @@
-use std::io::SeekFrom;
+use std::fs::OpenOptions;
+use std::io::{Seek, SeekFrom};
+use std::path::PathBuf;
 use std::time::Duration;
 
 use axum::body::{Body, HttpBody};
@@ -7,13 +9,13 @@ use axum::http::StatusCode;
 use axum::response::{IntoResponse, Response};
 use futures_util::StreamExt;
 use serde::{Deserialize, Serialize};
-use tokio::fs::{File, OpenOptions};
-use tokio::io::{AsyncSeekExt, AsyncWriteExt};
+use tokio::fs::File;
+use tokio::io::AsyncWriteExt;
 use utoipa::{IntoParams, ToSchema};
 
-use super::PhotoState;
 use super::record::{PhotoRecord, SlotPath, find_current_photo};
 use super::verification::verify_and_sync;
+use super::{PhotoFiles, PhotoState};
 use crate::auth::Member;
 use crate::delivery;
 use crate::http::{ApiResult, ErrorCode, Json, Path, Problem, Query};
@@ -68,16 +70,13 @@ pub(super) async fn upload_photo(
         return Ok(StatusCode::NO_CONTENT.into_response());
     }
     let files = photo.locate_files(&state);
-    let received_bytes = files.count_received_bytes().await?;
-    if i64::from(offset) > i64::from(received_bytes) {
-        let detail = format!("offset {offset} is beyond receivedBytes {received_bytes}");
-        return Err(Problem::new(ErrorCode::OffsetBeyondReceivedBytes, detail)
-            .with_received_bytes(received_bytes));
+    if offset > 0 {
+        check_offset(&files, offset).await?;
     }
 
     let remaining_byte_count = u64::from(photo.byte_count.unsigned_abs().saturating_sub(offset));
     let idle_timeout = Duration::from_secs(state.config.photos.upload_idle_timeout_seconds);
-    let mut file = open_at_offset(&files.original_path, offset).await?;
+    let mut file = open_at_offset(files.original_path.clone(), offset).await?;
     let result = write_body(body, &mut file, remaining_byte_count, idle_timeout).await;
     file.flush().await?;
     if result? < remaining_byte_count {
@@ -86,21 +85,36 @@ pub(super) async fn upload_photo(
     }
 
     verify_and_sync(files.original_path, photo.sha256.clone()).await?;
-    mark_stored(&state, &photo).await?;
+    if !mark_stored_if_draft(&state, &photo).await? {
+        mark_stored(&state, &photo).await?;
+    }
     Ok(StatusCode::NO_CONTENT.into_response())
 }
 
+async fn check_offset(files: &PhotoFiles, offset: u32) -> ApiResult<()> {
+    let received_bytes = files.count_received_bytes().await?;
+    if i64::from(offset) > i64::from(received_bytes) {
+        let detail = format!("offset {offset} is beyond receivedBytes {received_bytes}");
+        return Err(Problem::new(ErrorCode::OffsetBeyondReceivedBytes, detail)
+            .with_received_bytes(received_bytes));
+    }
+    Ok(())
+}
+
 /// Writing at an absolute offset, never appending, makes overlapping requests harmless.
-async fn open_at_offset(path: &std::path::Path, offset: u32) -> std::io::Result<File> {
-    tokio::fs::create_dir_all(path.with_file_name("")).await?;
-    let mut file = OpenOptions::new()
-        .write(true)
-        .create(true)
-        .truncate(false)
-        .open(path)
-        .await?;
-    file.seek(SeekFrom::Start(offset.into())).await?;
-    Ok(file)
+async fn open_at_offset(path: PathBuf, offset: u32) -> std::io::Result<File> {
+    // `tokio::fs` would switch threads for each of the three calls.
+    let opening = tokio::task::spawn_blocking(move || {
+        std::fs::create_dir_all(path.with_file_name(""))?;
+        let mut file = OpenOptions::new()
+            .write(true)
+            .create(true)
+            .truncate(false)
+            .open(path)?;
+        file.seek(SeekFrom::Start(offset.into()))?;
+        Ok(File::from_std(file))
+    });
+    opening.await?
 }
 
 /// Returns the number of bytes written.
@@ -136,6 +150,22 @@ async fn write_body(
         check_size(written_byte_count)?;
         file.write_all(&chunk).await?;
     }
+}
+
+/// Most photos arrive in a draft, which needs no job and so no transaction. `FOR SHARE` makes a
+/// concurrent acceptance either wait for this update, or prevent it.
+async fn mark_stored_if_draft(state: &AppState, photo: &PhotoRecord) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE photos SET state = 'stored'
+         WHERE inspection_id = $1 AND photo_id = $2 AND EXISTS (
+             SELECT FROM inspections WHERE inspection_id = $1 AND accepted_at IS NULL FOR SHARE
+         )",
+        photo.inspection_id,
+        photo.photo_id,
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(result.rows_affected() > 0)
 }
 
 async fn mark_stored(state: &AppState, photo: &PhotoRecord) -> sqlx::Result<()> {

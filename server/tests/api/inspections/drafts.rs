@@ -111,3 +111,21 @@ async fn purge_skips_a_station_with_a_change_in_progress() {
 
     assert_eq!(draft.client.get(&draft.get_path()).await.status, 200);
 }
+
+#[tokio::test]
+async fn photo_completed_during_the_acceptance_of_its_draft_is_scheduled() {
+    let app = TestApp::start().await;
+    let draft = TestInspection::create_draft(&app.create_administrator().await).await;
+    // This acceptance creates no job, so only the upload can.
+    let mut transaction = app.state.pool.begin().await.unwrap();
+    let acceptance = sqlx::query("UPDATE inspections SET accepted_at = now()");
+    acceptance.execute(&mut *transaction).await.unwrap();
+
+    tokio::join!(draft.upload_photos([0]), async {
+        wait_for_blocked_queries(&app, 1).await;
+        transaction.commit().await.unwrap();
+    });
+
+    assert_eq!(draft.count_photos("stored").await, 1);
+    draft.wait_for_delay("noCloud", 0).await;
+}

@@ -23,16 +23,26 @@ declare global {
 }
 
 export function exposeControls(device: Device, services: Services): void {
-  window.rakurs = { device, services, setConditions, addInspection: (options) => addInspection(services, options) };
+  window.rakurs = {
+    device,
+    services,
+    setConditions,
+    addInspection: (options) => addInspection(services, options),
+  };
 }
 
-async function addInspection(services: Services, { stage, ...details }: InspectionOptions): Promise<string> {
+async function addInspection(
+  services: Services,
+  { stage, ...details }: InspectionOptions,
+): Promise<string> {
   const { editor, repository } = services;
   await services.loadStoredState();
   const id = await editor.startInspection(details);
   const draft = repository.getInspections().get(id)!;
   for (const slot of stage === 'accepted' ? SLOTS : SLOTS.slice(0, stage)) {
-    const picture = await editor.capturePicture(draft, () => captureImage(getSceneUrl(draft.plate, slot)));
+    const picture = await editor.capturePicture(draft, () =>
+      captureImage(getSceneUrl(draft.plate, slot)),
+    );
     await editor.keepPicture(id, slot, picture);
   }
   if (stage === 'accepted') await editor.acceptInspection(id);

@@ -12,10 +12,14 @@ function expectRow(page: Page, plate: string, status: string) {
 }
 
 test('first load, and no cloud', async ({ page }) => {
-  await page.route('**/inspections', () => {});
+  const failRequests = await holdRequests(page, /\/inspections$/);
   await openApp(page, { login: await createAdministrator() });
   await expect(page.getByRole('progressbar').first()).toBeVisible();
   await captureState(page, 'log', 'loading');
+
+  failRequests();
+  await expectText(page, 'Could not load older inspections');
+  await captureState(page, 'log', 'load-failed');
 
   await page.unrouteAll();
   await page.reload();

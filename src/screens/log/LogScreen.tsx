@@ -71,6 +71,7 @@ export function LogScreen(): ReactElement {
       {log.isEmpty ? (
         <>
           <LogBanner />
+          {log.hasLoadFailed && loadingState}
           <EmptyState illustration="emptyLog" {...t.log.empty}>
             <Button {...newInspectionButton} />
           </EmptyState>

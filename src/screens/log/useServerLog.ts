@@ -46,13 +46,15 @@ export function useServerLog(inspections: Inspection[], query: string): ServerLo
     staleTime: 'static',
   });
 
+  const hasFirstLoadFailed = inspections.length === 0 && firstLoad.isError;
   return {
     isLoading: (inspections.length === 0 && !firstLoad.isFetched) || olderPages.isFetching,
-    hasLoadFailed: olderPages.isError && !olderPages.isFetching,
+    hasLoadFailed: hasFirstLoadFailed || (olderPages.isError && !olderPages.isFetching),
     loadOlderPage() {
       setHasReachedEnd(isCacheFull);
       if (olderPages.hasNextPage && !olderPages.isFetching) void olderPages.fetchNextPage();
     },
-    retryLoading: () => void olderPages.fetchNextPage(),
+    retryLoading: () =>
+      void (hasFirstLoadFailed ? firstLoad.refetch() : olderPages.fetchNextPage()),
   };
 }

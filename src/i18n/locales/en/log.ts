@@ -36,7 +36,7 @@ export const log = {
     title: 'Renew to start an inspection',
     message:
       'Your access period has ended. The log stays open, drafts can be finished, and photos keep uploading.',
-    askAdministrator: (email: string): string => `Ask your administrator to renew: ${email}`,
+    askAdministrator: (email: string): string => `Ask your administrator to renew:\n${email}`,
     dismiss: 'Not now',
   },
 };

@@ -1,7 +1,7 @@
 import type { signIn as english } from '../en/signIn';
 
 export const signIn: typeof english = {
-  purpose: 'Фото техосмотра сами подписываются и уходят на диск станции.',
+  purpose: 'Фото техосмотра сами получают имена и уходят на диск станции.',
   emailLabel: 'Электронная почта',
   emailHint: 'Пришлём код для входа. Пароль не нужен.',
   consent: 'Даю согласие на обработку персональных данных',

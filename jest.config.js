@@ -8,6 +8,8 @@ const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker retains about 25 MB per test file, and would otherwise run out of heap.
+  workerIdleMemoryLimit: '512MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

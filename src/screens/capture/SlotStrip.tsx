@@ -79,7 +79,7 @@ function SlotTile({
         variant="captionStrong"
         color={isOtherPhase ? 'textSecondary' : 'text'}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        allowFontScaling={false}
       >
         {isOtherPhase
           ? t.inspection.phases[getSlotPhase(slot)]

@@ -75,7 +75,7 @@ function PhotoViewer({
       </Row>
       <FullPhoto key={photo.id} inspectionId={id} photo={photo} onSwipe={showAdjacentPhoto} />
       <PhotoDetails inspection={inspection} photo={photo} />
-      <Row gap="md" style={styles.actions}>
+      <Row gap="md" canWrap style={styles.actions}>
         <Button
           label={t.common.share}
           icon="share-outline"
@@ -100,5 +100,5 @@ function PhotoViewer({
 const styles = StyleSheet.create({
   pager: { paddingHorizontal: spacing.xs },
   actions: { padding: spacing.lg },
-  button: { flex: 1, paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

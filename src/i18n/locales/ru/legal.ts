@@ -2,7 +2,7 @@ import type { legal as english } from '../en/legal';
 
 export const legal: typeof english = {
   privacy: {
-    title: 'Конфиденциальность',
+    title: 'Защита данных',
     summary: {
       title: 'Без рекламы, аналитики и слежки',
       message: 'Ракурс хранит только то, что нужно, чтобы доставить фото на диск вашей станции.',

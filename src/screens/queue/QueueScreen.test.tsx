@@ -4,12 +4,7 @@ import { unzipSync } from 'fflate';
 import { Services } from '../../services/Services';
 import { buildAccount } from '../../testing/accounts';
 import { pressButton } from '../../testing/actions';
-import {
-  buildPhotos,
-  buildSentInspection,
-  buildUnsentInspection,
-  captureDraft,
-} from '../../testing/inspections';
+import { buildPhotos, buildSentInspection, captureDraft } from '../../testing/inspections';
 import { renderInspections } from '../../testing/renderInspections';
 import { createTestDevice } from '../../testing/testDevice';
 

@@ -20,12 +20,13 @@ export function SceneCamera({
   isTorchOn,
   onReady,
   onError,
+  onRotationChange,
 }: CameraProps): ReactElement | null {
   const { id, slot = 'entry-1' } = useLocalSearchParams<{ id: string; slot?: Slot }>();
   const { plate } = useInspection(id)!;
   const [droppedImageUrl, setDroppedImageUrl] = useState<string | null>(null);
   const imageUrl = droppedImageUrl ?? getSceneUrl(plate, slot);
-  const { camera } = getConditions();
+  const { camera, rotationDegrees } = getConditions();
 
   useImperativeHandle(ref, () => ({ takePicture: () => captureImage(imageUrl) }));
 
@@ -33,6 +34,7 @@ export function SceneCamera({
   useEffect(() => {
     if (camera !== 'starting') reportState();
   }, [camera]);
+  useEffect(() => onRotationChange(rotationDegrees), [onRotationChange, rotationDegrees]);
 
   function handleDrop(event: DragEvent): void {
     event.preventDefault();
@@ -52,6 +54,7 @@ export function SceneCamera({
         width: '100%',
         height: '100%',
         objectFit: 'contain',
+        transform: `rotate(${rotationDegrees}deg) scale(${rotationDegrees % 180 === 0 ? 1 : 4 / 3})`,
         // Continues the hall's ceiling and floor above and below the picture.
         background: 'linear-gradient(#15171d, #565c66 22%, #5d646e 78%, #000)',
         filter: isTorchOn ? 'brightness(1.2)' : undefined,

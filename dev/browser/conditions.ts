@@ -1,5 +1,5 @@
 import type { LocationFix } from '../../src/domain/distance';
-import type { PermissionStatus } from '../../src/device/types';
+import type { PermissionStatus, RotationDegrees } from '../../src/device/types';
 
 /** The state of the simulated phone. Tests and the browser console change it through `rakurs`. */
 export interface Conditions {
@@ -7,6 +7,7 @@ export interface Conditions {
   camera: 'working' | 'starting' | 'broken';
   /** An image URL that the camera sees instead of the drawn vehicle. */
   cameraImageUrl: string | null;
+  rotationDegrees: RotationDegrees;
   locationPermission: PermissionStatus;
   /** With `pending`, a request for the position never settles. */
   fix: Omit<LocationFix, 'timestamp'> | 'pending' | null;
@@ -22,6 +23,7 @@ const DEFAULT_CONDITIONS: Conditions = {
   cameraPermission: 'granted',
   camera: 'working',
   cameraImageUrl: null,
+  rotationDegrees: 0,
   locationPermission: 'granted',
   fix: { lat: 55.879412, lon: 37.545108, accuracyMeters: 12 },
   connection: 'wifi',

@@ -49,6 +49,15 @@ test('the entry phase', async ({ page }) => {
   await captureState(page, 'capture', 'entry-complete');
 });
 
+test('a phone held in landscape', async ({ page }) => {
+  await openLinkedStation(page, { conditions: { rotationDegrees: 90 } });
+  await startInspection(page, 'А123ВС 77');
+  await shootPhotos(page, 2);
+
+  await expectText(page, 'Entry: left side');
+  await captureState(page, 'capture', 'landscape');
+});
+
 test('countdown', async ({ page }) => {
   await openLinkedStation(page);
   await startInspection(page, 'А123ВС 77');

@@ -1,9 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
+import { makeMutable } from 'react-native-reanimated';
 
 import { ExpoCamera } from './ExpoCamera';
 import type { CameraHandle } from './types';
@@ -13,6 +14,23 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
+const mockGravity = makeMutable({ x: 0, y: -9.8 });
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated'),
+  useAnimatedSensor: () => ({ sensor: mockGravity }),
+}));
+
+function renderCamera() {
+  const props = {
+    ref: createRef<CameraHandle>(),
+    onReady: jest.fn(),
+    onError: jest.fn(),
+    onRotationChange: jest.fn(),
+  };
+  render(<ExpoCamera {...props} isTorchOn={false} />);
+  return props;
+}
+
 async function takePicture(width = 4000, height = 3000) {
   const picture = { width, height, release: jest.fn() };
   const rendered = { saveAsync: jest.fn(), release: jest.fn() };
@@ -21,8 +39,7 @@ async function takePicture(width = 4000, height = 3000) {
   const takePictureAsync = jest
     .spyOn(CameraView.prototype, 'takePictureAsync')
     .mockResolvedValue(picture as never);
-  const ref = createRef<CameraHandle>();
-  render(<ExpoCamera ref={ref} isTorchOn={false} onReady={jest.fn()} onError={jest.fn()} />);
+  const { ref } = renderCamera();
   return { image: await ref.current!.takePicture(), picture, context, rendered, takePictureAsync };
 }
 
@@ -48,6 +65,14 @@ test.each([
   const { context } = await takePicture(width, height);
 
   expect(context.resize.mock.calls.flat()).toEqual(expected);
+});
+
+test('turning the phone to landscape is reported', async () => {
+  const { onRotationChange } = renderCamera();
+
+  mockGravity.set({ x: -9.8, y: 0 });
+
+  await waitFor(() => expect(onRotationChange).toHaveBeenLastCalledWith(90));
 });
 
 test('the full-size bitmap is released before encoding', async () => {

@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { scalePicture } from './scalePicture';
 import type { CameraProps } from './types';
+import { useRotationEffect } from './useRotationEffect';
 
 /**
  * Android takes the largest size up to this one, and by default the sensor's largest: a 50 MP
@@ -11,8 +12,15 @@ import type { CameraProps } from './types';
  */
 const PICTURE_SIZE = Platform.select({ android: '4160x3120' });
 
-export function ExpoCamera({ ref, isTorchOn, onReady, onError }: CameraProps): ReactElement {
+export function ExpoCamera({
+  ref,
+  isTorchOn,
+  onReady,
+  onError,
+  onRotationChange,
+}: CameraProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
+  useRotationEffect(onRotationChange);
 
   useImperativeHandle(ref, () => ({
     async takePicture() {

@@ -106,12 +106,16 @@ export interface CameraHandle {
   takePicture(): Promise<CapturedImage>;
 }
 
+/** The clockwise rotation that makes the portrait-locked screen's content upright for the user. */
+export type RotationDegrees = 0 | 90 | 180 | 270;
+
 /** The preview fills its parent. */
 export interface CameraProps {
   ref: Ref<CameraHandle>;
   isTorchOn: boolean;
   onReady(): void;
   onError(): void;
+  onRotationChange(rotationDegrees: RotationDegrees): void;
 }
 
 /** The map fills its parent. */

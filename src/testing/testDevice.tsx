@@ -16,6 +16,7 @@ const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xdb, 0, 2, 0xff, 0xda, 0, 2,
 
 export const TEST_IMAGE: CapturedImage = { encodeJpeg: async () => JPEG_BYTES, release: () => {} };
 
+/** A test rotates the phone with `fireEvent(camera, 'rotationChange', rotationDegrees)`. */
 function TestCamera({ ref, onReady }: CameraProps) {
   useImperativeHandle(ref, () => ({ takePicture: async () => TEST_IMAGE }));
   const reportReady = useEffectEvent(onReady);

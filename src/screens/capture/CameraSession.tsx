@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SlotProgressBar } from '../../components/inspection/SlotProgressBar';
 import { Button, Column, Row, Text } from '../../components/ui';
 import { useDevice } from '../../contexts/AppContext';
-import type { CameraHandle } from '../../device/types';
+import type { CameraHandle, RotationDegrees } from '../../device/types';
 import { getSlotPhase, getSlotSide, type Slot } from '../../domain/slots';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePreference } from '../../hooks/usePreference';
@@ -27,6 +27,7 @@ export function CameraSession({ onSelectSlot, ...options }: CameraSessionProps):
   const { Camera } = useDevice();
   const cameraRef = useRef<CameraHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
+  const [rotationDegrees, setRotationDegrees] = useState<RotationDegrees>(0);
   const [isTorchOn] = usePreference('isTorchOn');
   const { state, pressShutter, keepPicture, returnToAiming } = useShutter(cameraRef, options);
   const guide = `${t.inspection.phases[getSlotPhase(slot)]}: ${t.capture.guides[getSlotSide(slot)]}`;
@@ -38,12 +39,18 @@ export function CameraSession({ onSelectSlot, ...options }: CameraSessionProps):
         {guide}
       </Text>
       <Column isFlexible justify="space-between">
-        <Viewfinder slot={slot} state={state} isCameraReady={isCameraReady}>
+        <Viewfinder
+          slot={slot}
+          state={state}
+          isCameraReady={isCameraReady}
+          rotationDegrees={rotationDegrees}
+        >
           <Camera
             ref={cameraRef}
             isTorchOn={isTorchOn}
             onReady={() => setIsCameraReady(true)}
             onError={onCameraError}
+            onRotationChange={setRotationDegrees}
           />
         </Viewfinder>
         <ViewfinderMessages inspection={inspection} slot={slot} state={state} />

@@ -1,5 +1,5 @@
 import { router as appRouter } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { advanceTime, pressButton } from '../../testing/actions';
@@ -85,6 +85,17 @@ test('the self-timer releases the shutter after its delay', async () => {
 
   expect(await screen.findByText('Keep')).toBeOnTheScreen();
   expect(device.playHaptic.mock.calls).toEqual([['shutter']]);
+});
+
+test('in landscape, the guide is upright and as wide as the long side of the frame', async () => {
+  await renderCapture(0);
+  const camera = screen.getByTestId('camera');
+  fireEvent(camera, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
+
+  fireEvent(camera, 'rotationChange', 90);
+
+  const [guide] = screen.getAllByTestId('slot-guide', { includeHiddenElements: true });
+  expect(guide).toHaveStyle({ width: 520, transform: [{ rotate: '90deg' }] });
 });
 
 test('the camera is unmounted while another screen covers it', async () => {

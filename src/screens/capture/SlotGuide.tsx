@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { VehicleOutline } from '../../components/artwork/VehicleOutline';
@@ -16,9 +16,21 @@ const STROKES = [
   { color: mediaPalette.onFill, strokeWidth: 1.5, opacity: 0.9 },
 ];
 
-export function SlotGuide({ side, width }: { side: VehicleSide; width: number }): ReactElement[] {
+interface SlotGuideProps {
+  side: VehicleSide;
+  width: number;
+  style: ViewStyle;
+}
+
+/** The parent centres it. */
+export function SlotGuide({ side, width, style }: SlotGuideProps): ReactElement[] {
   return STROKES.map(({ color, strokeWidth, opacity }) => (
-    <View key={color} aria-hidden style={[styles.layer, { opacity }]}>
+    <View
+      key={color}
+      testID="slot-guide"
+      aria-hidden
+      style={[styles.layer, { width, opacity }, style]}
+    >
       <VehicleOutline
         side={side}
         width={width * OUTLINE_WIDTH_RATIO}
@@ -40,7 +52,8 @@ export function SlotGuide({ side, width }: { side: VehicleSide; width: number })
 
 const styles = StyleSheet.create({
   layer: {
-    ...StyleSheet.absoluteFill,
+    position: 'absolute',
+    aspectRatio: 4 / 3,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

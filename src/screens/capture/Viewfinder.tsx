@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { OverlayLabel } from '../../components/inspection/OverlayLabel';
 import { Column, Text } from '../../components/ui';
 import { useDevice } from '../../contexts/AppContext';
+import type { RotationDegrees } from '../../device/types';
 import { getSlotSide, type Slot } from '../../domain/slots';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../i18n';
@@ -19,6 +20,7 @@ interface ViewfinderProps {
   slot: Slot;
   state: ShutterState;
   isCameraReady: boolean;
+  rotationDegrees: RotationDegrees;
 }
 
 /** Fits the camera, which is its child, into the parent, and draws the guide or the preview over it. */
@@ -26,11 +28,14 @@ export function Viewfinder({
   slot,
   state,
   isCameraReady,
+  rotationDegrees,
   children,
 }: PropsWithChildren<ViewfinderProps>): ReactElement {
   const t = useTranslation();
   const { files } = useDevice();
   const [width, setWidth] = useState(0);
+  const isLandscape = rotationDegrees % 180 !== 0;
+  const uprightStyle = { transform: [{ rotate: `${rotationDegrees}deg` }] };
   useAnnouncement(state.step === 'countdown' ? String(state.secondsLeft) : null);
 
   return (
@@ -45,10 +50,14 @@ export function Viewfinder({
         {children}
         {!isCameraReady && <OverlayLabel text={t.capture.cameraStarting} isBusy />}
         {isCameraReady && width > 0 && state.step === 'aiming' && (
-          <SlotGuide side={getSlotSide(slot)} width={width} />
+          <SlotGuide
+            side={getSlotSide(slot)}
+            width={isLandscape ? width / FRAME_ASPECT_RATIO : width}
+            style={uprightStyle}
+          />
         )}
         {state.step === 'countdown' && (
-          <Column align="center" justify="center" style={styles.countdown}>
+          <Column align="center" justify="center" style={[styles.countdown, uprightStyle]}>
             <Text
               variant="display"
               color="onFill"

@@ -4,6 +4,8 @@ import { fileStore } from './fileStore';
 import type { FileUpload } from './types';
 import { uploadFile } from './uploadFile';
 
+beforeEach(() => fileStore.writeFile('photos/a.jpg', Uint8Array.of(1, 2, 3)));
+
 async function sendUpload(path: string, offset: number, overrides?: Partial<FileUpload>) {
   const sent: { bytes: number[]; options?: UploadOptions }[] = [];
   jest.spyOn(File.prototype, 'upload').mockImplementation(async function (
@@ -14,7 +16,6 @@ async function sendUpload(path: string, offset: number, overrides?: Partial<File
     sent.push({ bytes: [...(await this.bytes())], options });
     return { status: 204, body: '', headers: {} };
   });
-  await fileStore.writeFile('photos/a.jpg', Uint8Array.of(1, 2, 3));
   const { signal } = new AbortController();
   await uploadFile({
     url: 'https://api.example.com',
@@ -37,6 +38,18 @@ test('a whole file goes through a foreground session', async () => {
 test('a resumed upload sends only the remainder, and leaves no temporary file', async () => {
   expect(await sendUpload('photos/a.jpg', 2)).toMatchObject([{ bytes: [3] }]);
   expect(Paths.cache.list()).toEqual([]);
+});
+
+test('with a full disk, the remainder is sent from memory', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  const fetch = jest.spyOn(globalThis, 'fetch');
+  fetch.mockResolvedValueOnce(new Response(null, { status: 204 }));
+
+  await sendUpload('photos/a.jpg', 2);
+
+  expect(fetch.mock.lastCall![1]).toMatchObject({ method: 'POST', body: Uint8Array.of(3) });
 });
 
 test('a missing file is never handed to the native upload', async () => {

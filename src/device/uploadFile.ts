@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths, type UploadOptions, type UploadResult } from 'expo-file-system';
+import { File, Paths, type UploadOptions } from 'expo-file-system';
 
 import { deleteIfPresent, getDocumentFile, writeAllBytes } from './fileStore';
-import type { FileUpload } from './types';
+import type { Device, FileUpload } from './types';
 
 /** Uploads natively: unlike `fetch`, that reports progress and keeps the bytes out of JavaScript. */
 export async function uploadFile({
@@ -12,7 +12,7 @@ export async function uploadFile({
   offset,
   signal,
   onProgress,
-}: FileUpload): Promise<UploadResult> {
+}: FileUpload): ReturnType<Device['uploadFile']> {
   const file = getDocumentFile(path);
   // iOS does not check this, and may send an empty body.
   if (!file.exists) throw new Error(`File does not exist: path=${path}`);
@@ -29,11 +29,15 @@ export async function uploadFile({
   if (offset === 0) return file.upload(url, options);
 
   // The native upload takes no byte range, so the remainder goes through a temporary file.
+  const remainder = (await file.bytes()).slice(offset);
   const remainderFile = new File(Paths.cache, `${randomUUID()}.part`);
   try {
-    writeAllBytes(remainderFile, (await file.bytes()).slice(offset));
-    return await remainderFile.upload(url, options);
-  } finally {
+    writeAllBytes(remainderFile, remainder);
+  } catch {
+    // A phone with a full disk must still deliver its photos, if without progress events.
     deleteIfPresent(remainderFile);
+    const response = await fetch(url, { method: 'POST', headers, body: remainder, signal });
+    return { status: response.status, body: await response.text() };
   }
+  return remainderFile.upload(url, options).finally(() => deleteIfPresent(remainderFile));
 }

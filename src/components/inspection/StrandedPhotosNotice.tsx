@@ -9,7 +9,7 @@ import { useTranslation } from '../../i18n';
 import { archiveLocalPhotos } from '../../services/photoExport';
 import { Notice, showToast } from '../ui';
 
-/** Offers to share the photos that a removed expert can no longer upload. */
+/** Offers to share the photos that an expert can no longer upload, having lost their station. */
 export function StrandedPhotosNotice(): ReactElement | null {
   const { stranded } = useTranslation().inspection;
   const device = useDevice();
@@ -19,9 +19,10 @@ export function StrandedPhotosNotice(): ReactElement | null {
   function isStranded(inspection: Inspection): boolean {
     const photos = listUnsentPhotos(inspection);
     if (!account) return signOutReason === 'removedFromStation' && photos.length > 0;
+    // Deleting a station deletes its users, so the author returns with another ID.
     return (
       inspection.stationId !== account.station?.id &&
-      photos.some((photo) => photo.authorId === account.user.id)
+      photos.some((photo) => photo.authorEmail === account.user.email)
     );
   }
 

@@ -4,7 +4,12 @@ import { unzipSync } from 'fflate';
 import { Services } from '../../services/Services';
 import { buildAccount } from '../../testing/accounts';
 import { pressButton } from '../../testing/actions';
-import { buildPhotos, buildSentInspection, captureDraft } from '../../testing/inspections';
+import {
+  buildDraft,
+  buildPhotos,
+  buildSentInspection,
+  captureDraft,
+} from '../../testing/inspections';
 import { renderInspections } from '../../testing/renderInspections';
 import { createTestDevice } from '../../testing/testDevice';
 
@@ -32,6 +37,17 @@ test('a delayed delivery shows its attempts and the next one in station time', a
   await renderInspections([buildSentInspection({ deliveryDelay })], { url });
 
   expect(screen.getByText(/2 failed attempts, next at 14:40/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['their author, whose account was deleted with it', 'admin@example.com', 1],
+  ['no other user', 'other@example.com', 0],
+])('photos of a deleted station are offered to %s', async (_user, authorEmail, expectedCount) => {
+  const photos = buildPhotos({ authorId: 'deleted-user', authorEmail }, 2);
+
+  await renderInspections([buildDraft({ stationId: 'deleted-station', photos })], { url });
+
+  expect(screen.queryAllByText('2 photos not uploaded')).toHaveLength(expectedCount);
 });
 
 test('photos taken for a previous station can be shared as an archive', async () => {

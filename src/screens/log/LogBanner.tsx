@@ -7,22 +7,20 @@ import { Notice } from '../../components/ui';
 import { useMembership } from '../../contexts/MembershipContext';
 import { REMINDER_DAY_COUNT } from '../../domain/access';
 import { createIndefiniteDelay } from '../../domain/delay';
+import type { Inspection } from '../../domain/inspection';
 import { useAccessPeriod } from '../../hooks/useAccessPeriod';
-import { useStationInspections } from '../../hooks/useInspections';
 import { useQueueConditions } from '../../hooks/useQueueConditions';
 import { useUnsentPhotoCount } from '../../hooks/useUnsentPhotoCount';
 import { useTranslation } from '../../i18n';
 
 /** The Log's one banner slot, which shows the most urgent message. */
-export function LogBanner(): ReactElement | null {
+export function LogBanner({ inspections }: { inspections: Inspection[] }): ReactElement | null {
   const t = useTranslation();
   const { cloudState } = useMembership().station;
   const { hold } = useQueueConditions();
   const { kind, daysLeft } = useAccessPeriod();
   const unsentPhotoCount = useUnsentPhotoCount();
-  const overridden = useStationInspections().find(
-    (inspection) => inspection.overriddenSlots.length > 0,
-  );
+  const overridden = inspections.find((inspection) => inspection.overriddenSlots.length > 0);
   const renewAction = {
     label: t.inspection.renew,
     onPress: () => router.navigate('/subscription'),

@@ -70,7 +70,7 @@ export function LogScreen(): ReactElement {
     >
       {log.isEmpty ? (
         <>
-          <LogBanner />
+          <LogBanner inspections={log.inspections} />
           {log.hasLoadFailed && loadingState}
           <EmptyState illustration="emptyLog" {...t.log.empty}>
             <Button {...newInspectionButton} />
@@ -85,7 +85,7 @@ export function LogScreen(): ReactElement {
             renderItem={({ item }) => <LogListItem item={item} />}
             ListHeaderComponent={
               <Column gap="sm">
-                <LogBanner />
+                <LogBanner inspections={log.inspections} />
                 <SearchField value={log.searchText} onChange={log.setSearchText} />
                 <FilterChips groups={log.groups} selected={log.filter} onSelect={log.setFilter} />
               </Column>

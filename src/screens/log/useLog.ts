@@ -13,6 +13,8 @@ const SEARCH_DEBOUNCE_MS = 150;
 interface Log extends ServerLog {
   /** True when the station has no inspections at all, whatever the criteria. */
   isEmpty: boolean;
+  /** Before search and filter. */
+  inspections: Inspection[];
   items: LogItem[];
   groups: Record<LogFilter, Inspection[]>;
   searchText: string;
@@ -45,6 +47,7 @@ export function useLog(): Log {
   return {
     ...serverLog,
     isEmpty: inspections.length === 0 && !serverLog.isLoading,
+    inspections,
     items,
     groups,
     searchText,

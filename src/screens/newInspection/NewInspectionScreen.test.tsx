@@ -4,9 +4,9 @@ import { advanceTime, fillField, pressButton } from '../../testing/actions';
 import { buildDraft } from '../../testing/inspections';
 import { renderInspections } from '../../testing/renderInspections';
 import { createTestDevice } from '../../testing/testDevice';
+import { DAY_MS } from '../../testing/TestPhone';
 
 const url = '/new-inspection';
-const DAY_MS = 24 * 60 * 60_000;
 
 test('Start saves a draft with the station’s point and opens the first slot', async () => {
   const { services } = await renderInspections([], { url });

@@ -5,7 +5,7 @@ import OtpTextInput from 'react-native-otp-textinput';
 import { MAX_FONT_SCALE } from '../../components/ui/Text';
 import { findSignInCode, SIGN_IN_CODE_LENGTH } from '../../domain/credentials';
 import { useTranslation } from '../../i18n';
-import { radii, spacing, textVariants, touchSizes, usePalette } from '../../theme';
+import { inputTextStyle, radii, spacing, textVariants, touchSizes, usePalette } from '../../theme';
 
 interface CodeInputProps {
   isInvalid: boolean;
@@ -70,6 +70,7 @@ export function CodeInput({ isInvalid, onCodeChange }: CodeInputProps): ReactEle
 const styles = StyleSheet.create({
   cells: { gap: spacing.sm },
   cell: {
+    ...inputTextStyle,
     flex: 1,
     minWidth: 0,
     height: touchSizes.gloved,
@@ -78,8 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderBottomWidth: 1.5,
     borderRadius: radii.md,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: textVariants.display.fontFamily,
     fontSize: textVariants.display.fontSize,
     fontWeight: 'normal',

@@ -4,8 +4,8 @@ import { buildAccount } from '../../testing/accounts';
 import { advanceTime, pressButton } from '../../testing/actions';
 import { renderSubscription } from '../../testing/renderSubscription';
 import { createProblemResponse } from '../../testing/stubServer';
+import { DAY_MS } from '../../testing/TestPhone';
 
-const DAY_MS = 24 * 60 * 60_000;
 const PAST = '2020-01-01T00:00:00Z';
 
 test('a new station has 30 trial days', async () => {

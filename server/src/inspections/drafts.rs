@@ -2,11 +2,14 @@
 
 use axum::extract::State;
 use axum::http::StatusCode;
+use chrono::{TimeDelta, Utc};
 
 use super::{ClientId, lock_station};
 use crate::auth::{Member, Role};
 use crate::http::{ApiResult, ErrorCode, Path, Problem};
 use crate::state::AppState;
+
+const MAX_IDLE_PERIOD: TimeDelta = TimeDelta::days(30);
 
 /// Deletes a draft. Only its expert or the administrator may.
 #[utoipa::path(delete, path = "/inspections/{id}", responses((status = NO_CONTENT)), params(("id" = ClientId, Path)))]
@@ -51,15 +54,25 @@ pub(super) async fn delete_draft(
 
 /// The phone still has such a draft, and sends it again when it next finds it missing.
 pub async fn purge_stale_drafts(state: AppState) -> anyhow::Result<()> {
-    // The join takes the lock of `lock_station`, so no upsert in progress loses its photos.
-    sqlx::query!(
-        "DELETE FROM inspections WHERE inspection_id IN (
-             SELECT inspection_id FROM inspections JOIN stations USING (station_id)
-             WHERE accepted_at IS NULL AND updated_at < now() - interval '30 days'
-             FOR NO KEY UPDATE SKIP LOCKED
-         )"
+    let cutoff_time = Utc::now() - MAX_IDLE_PERIOD;
+    let station_ids = sqlx::query_scalar!(
+        "SELECT DISTINCT station_id FROM inspections WHERE accepted_at IS NULL AND updated_at < $1",
+        cutoff_time,
     )
-    .execute(&state.pool)
+    .fetch_all(&state.pool)
     .await?;
+    for station_id in station_ids {
+        let mut transaction = state.pool.begin().await?;
+        lock_station(&mut transaction, station_id).await?;
+        sqlx::query!(
+            "DELETE FROM inspections
+             WHERE station_id = $1 AND accepted_at IS NULL AND updated_at < $2",
+            station_id,
+            cutoff_time,
+        )
+        .execute(&mut *transaction)
+        .await?;
+        transaction.commit().await?;
+    }
     Ok(())
 }

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::PhotoFiles;
 use super::files::{ORIGINALS_DIRECTORY, THUMBNAILS_DIRECTORY, ignore_not_found};
-use super::thumbnail::load_or_create_thumbnail;
+use super::thumbnail::save_thumbnail;
 use crate::state::AppState;
 
 /// A younger file without a row may be a thumbnail that is being written.
@@ -33,7 +33,7 @@ pub async fn delete_archived_originals(
     for photo in photos {
         let files = PhotoFiles::new(state, station_id, inspection_id, &photo.photo_id);
         if photo.is_current {
-            load_or_create_thumbnail(&files).await?;
+            save_thumbnail(&files).await?;
         } else {
             ignore_not_found(fs::remove_file(&files.thumbnail_path).await)?;
         }

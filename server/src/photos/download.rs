@@ -7,7 +7,7 @@ use utoipa::IntoParams;
 
 use super::PhotoState;
 use super::record::{PhotoRecord, SlotPath, find_current_photo};
-use super::thumbnail::load_or_create_thumbnail;
+use super::thumbnail::load_thumbnail;
 use crate::auth::Member;
 use crate::cloud::{self, DriveError};
 use crate::http::{ApiResult, ErrorCode, Path, Problem, Query};
@@ -56,7 +56,7 @@ pub(super) async fn get_thumbnail(
     Query(query): Query<DownloadQuery>,
 ) -> ApiResult<Response> {
     let photo = find_complete_photo(&state, member, &path, &query).await?;
-    let thumbnail = load_or_create_thumbnail(&photo.locate_files(&state)).await?;
+    let thumbnail = load_thumbnail(&photo.locate_files(&state)).await?;
     let bytes = thumbnail.ok_or_else(|| Problem::not_found("thumbnail"))?;
     Ok(build_image_response(&query, bytes.into()))
 }

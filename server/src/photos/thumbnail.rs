@@ -21,21 +21,44 @@ static DECODER_PERMITS: LazyLock<Semaphore> = LazyLock::new(|| {
     )
 });
 
-/// Returns the thumbnail of a complete photo, creating it on first use.
-///
+/// Returns `None` when there is neither a saved thumbnail nor an original that can be decoded.
+pub(super) async fn load_thumbnail(files: &PhotoFiles) -> anyhow::Result<Option<Vec<u8>>> {
+    // The original comes first, because the delivery job saves the thumbnail before deleting it.
+    match create_thumbnail(files).await? {
+        None => Ok(ignore_not_found(
+            tokio::fs::read(&files.thumbnail_path).await,
+        )?),
+        thumbnail => Ok(thumbnail),
+    }
+}
+
+/// Only an archived photo gets a thumbnail file, so none outlives a deleted draft.
+pub(super) async fn save_thumbnail(files: &PhotoFiles) -> anyhow::Result<()> {
+    let Some(bytes) = create_thumbnail(files).await? else {
+        return Ok(());
+    };
+    // The temporary file is among the originals, where the orphan job deletes it after a crash.
+    let temporary_path = files
+        .original_path
+        .with_file_name(Uuid::new_v4().to_string());
+    let mut file = tokio::fs::File::create(&temporary_path).await?;
+    file.write_all(&bytes).await?;
+    // `sync_all` does not report the failure of a buffered write.
+    file.flush().await?;
+    file.sync_all().await?;
+    tokio::fs::create_dir_all(files.thumbnail_path.with_file_name("")).await?;
+    Ok(tokio::fs::rename(temporary_path, &files.thumbnail_path).await?)
+}
+
 /// Returns `None` when the original is missing or cannot be decoded.
-pub(super) async fn load_or_create_thumbnail(
-    files: &PhotoFiles,
-) -> anyhow::Result<Option<Vec<u8>>> {
-    if let Some(thumbnail) = ignore_not_found(tokio::fs::read(&files.thumbnail_path).await)? {
-        return Ok(Some(thumbnail));
+async fn create_thumbnail(files: &PhotoFiles) -> anyhow::Result<Option<Vec<u8>>> {
+    // A request for a saved thumbnail must not wait for a decoder.
+    if !tokio::fs::try_exists(&files.original_path).await? {
+        return Ok(None);
     }
     let permit = DECODER_PERMITS.acquire().await?;
     let Some(original) = ignore_not_found(tokio::fs::read(&files.original_path).await)? else {
-        // The delivery job may have replaced the original by its thumbnail during the wait.
-        return Ok(ignore_not_found(
-            tokio::fs::read(&files.thumbnail_path).await,
-        )?);
+        return Ok(None);
     };
     let encoding = tokio::task::spawn_blocking(move || {
         let _permit = permit;
@@ -43,11 +66,7 @@ pub(super) async fn load_or_create_thumbnail(
             .inspect_err(|error| tracing::warn!(%error, "cannot create a thumbnail"))
             .ok()
     });
-    let thumbnail = encoding.await?;
-    if let Some(bytes) = &thumbnail {
-        save_thumbnail(files, bytes).await?;
-    }
-    Ok(thumbnail)
+    Ok(encoding.await?)
 }
 
 fn encode_thumbnail(original: &[u8]) -> anyhow::Result<Vec<u8>> {
@@ -72,16 +91,4 @@ fn decode_downscaled(jpeg: &[u8]) -> anyhow::Result<DynamicImage> {
         _ => None,
     };
     image.context("the pixel format is neither RGB nor 8-bit grayscale")
-}
-
-/// The temporary file is among the originals, where the orphan job deletes it after a crash.
-async fn save_thumbnail(files: &PhotoFiles, bytes: &[u8]) -> std::io::Result<()> {
-    let temporary_path = files
-        .original_path
-        .with_file_name(Uuid::new_v4().to_string());
-    let mut file = tokio::fs::File::create(&temporary_path).await?;
-    file.write_all(bytes).await?;
-    file.sync_all().await?;
-    tokio::fs::create_dir_all(files.thumbnail_path.with_file_name("")).await?;
-    tokio::fs::rename(temporary_path, &files.thumbnail_path).await
 }

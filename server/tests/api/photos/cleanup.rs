@@ -29,6 +29,21 @@ async fn archived_original_is_replaced_by_its_thumbnail() {
 }
 
 #[tokio::test]
+async fn deleted_draft_leaves_no_thumbnail() {
+    let app = TestApp::start().await;
+    let client = app.create_administrator().await;
+    let draft = TestInspection::create_draft(&client).await;
+    draft.upload_photos([0]).await;
+    let thumbnail_path = format!("{}/thumbnail", draft.get_photo_path(0));
+    assert_eq!(client.get(&thumbnail_path).await.status, 200);
+
+    client.delete(&draft.get_path()).await.expect_success();
+
+    let photo_directory = &app.state.config.photos.photo_directory;
+    assert!(!photo_directory.join("thumbnails").exists());
+}
+
+#[tokio::test]
 async fn orphan_job_deletes_only_files_without_a_row() {
     let app = TestApp::start().await;
     let client = app.create_administrator().await;

@@ -1,3 +1,6 @@
+import { mkdirSync, readdirSync, rmSync } from 'node:fs';
+
+import { FakeDriveAccount } from '../../dev/fakeDrive';
 import {
   expect,
   expectText,
@@ -8,6 +11,7 @@ import {
   test,
 } from '../support/app';
 import { captureState } from '../support/captureState';
+import { SERVER_URLS } from '../support/environment';
 import { openLinkedStation, seedInspection } from '../support/inspections';
 import { createAdministrator } from '../support/server';
 
@@ -57,4 +61,21 @@ test('failed delivery', async ({ page }) => {
 
   await expectText(page, 'Error');
   await captureState(page, 'queue', 'failed');
+});
+
+test('a fault on the server', async ({ page }) => {
+  const login = await createAdministrator();
+  await openApp(page, { login });
+  await seedInspection(page, PLATE, 'accepted');
+  await openTab(page, 'Queue');
+  await expect(getVisibleText(page, 'On our server, waiting for the drive')).toHaveCount(8);
+  const directory = `.data/e2e/photos/originals/${login.account.station!.id}`;
+  const unreadablePath = `${directory}/${readdirSync(directory)[0]}`;
+  rmSync(unreadablePath);
+  mkdirSync(unreadablePath);
+
+  await new FakeDriveAccount(SERVER_URLS, 'yandex').linkStation(login);
+
+  await expectText(page, 'A fault on our server');
+  await captureState(page, 'queue', 'server-error');
 });

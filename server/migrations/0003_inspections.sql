@@ -90,7 +90,7 @@ CREATE TABLE destinations (
 
 CREATE TYPE delivery_delay_reason AS ENUM (
     'no_cloud', 'relink_cloud', 'cloud_full', 'cloud_upload_limit', 'drive_unavailable',
-    'drive_rejected'
+    'drive_rejected', 'server_error'
 );
 
 -- One job per accepted inspection, until its photos are archived and their originals deleted.

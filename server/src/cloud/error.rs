@@ -17,6 +17,8 @@ pub enum DriveError {
     Transient(String),
     #[error("permanent drive failure: {0}")]
     Permanent(String),
+    #[error("failure of this server's disk or database: {0}")]
+    Internal(String),
 }
 
 pub type CloudResult<T> = Result<T, CloudError>;

@@ -66,17 +66,24 @@ pub(super) async fn write_stored_photos(state: &AppState, job: &Job) -> anyhow::
     let (mut photo_ids, mut uploads) = (Vec::new(), Vec::new());
     for photo in photos {
         let files = PhotoFiles::new(state, job.station_id, &job.inspection_id, &photo.id);
-        let Some(bytes) = files.read_intact_original(&photo.sha256).await? else {
-            files.delete_original().await?;
-            attempt.lost_photo_ids.push(photo.id);
-            continue;
-        };
-        photo_ids.push(photo.id);
-        uploads.push(FileUpload {
-            name: names.file_names[photo.slot as usize].clone(),
-            bytes,
-            sha256: photo.sha256,
-        });
+        match files.read_intact_original(&photo.sha256).await {
+            Ok(Some(bytes)) => {
+                photo_ids.push(photo.id);
+                uploads.push(FileUpload {
+                    name: names.file_names[photo.slot as usize].clone(),
+                    bytes,
+                    sha256: photo.sha256,
+                });
+            }
+            Ok(None) => {
+                files.delete_original().await?;
+                attempt.lost_photo_ids.push(photo.id);
+            }
+            Err(error) => {
+                let detail = format!("cannot read photo {}: {error}", photo.id);
+                attempt.error = Some(DriveError::Internal(detail));
+            }
+        }
     }
     if uploads.is_empty() {
         return Ok(attempt);
@@ -93,7 +100,8 @@ pub(super) async fn write_stored_photos(state: &AppState, job: &Job) -> anyhow::
             attempt.error = report
                 .results
                 .iter()
-                .find_map(|result| result.clone().err());
+                .find_map(|result| result.clone().err())
+                .or(attempt.error);
             attempt.write = Some(DriveWrite {
                 drive,
                 root_directory,

@@ -16,6 +16,7 @@ pub enum DeliveryDelayReason {
     CloudUploadLimit,
     DriveUnavailable,
     DriveRejected,
+    ServerError,
 }
 
 /// What a job does next.
@@ -39,16 +40,15 @@ impl Schedule {
     pub fn after_failure(error: &DriveError, attempt_count: i32) -> Self {
         use DeliveryDelayReason::*;
         let last_index = BACKOFF_MINUTES.len() - 1;
+        let next_index = last_index.min(attempt_count as usize);
         let (reason, backoff_index) = match error {
             DriveError::NotLinked => (NoCloud, None),
             DriveError::RelinkRequired => (RelinkCloud, None),
             DriveError::Full => (CloudFull, Some(last_index)),
             DriveError::UploadLimitReached => (CloudUploadLimit, Some(last_index)),
             DriveError::Permanent(_) => (DriveRejected, Some(last_index)),
-            DriveError::NotFound | DriveError::Transient(_) => (
-                DriveUnavailable,
-                Some(last_index.min(attempt_count as usize)),
-            ),
+            DriveError::NotFound | DriveError::Transient(_) => (DriveUnavailable, Some(next_index)),
+            DriveError::Internal(_) => (ServerError, Some(next_index)),
         };
         Self {
             delay_reason: Some(reason),

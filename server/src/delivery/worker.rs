@@ -88,11 +88,15 @@ async fn run_next_step(state: &AppState, job: &Job, deadline: Instant) -> anyhow
         return Ok(finish_job(&state.pool, job).await?);
     }
     let attempt = match timeout_at(deadline, write_stored_photos(state, job)).await {
-        Ok(result) => result?,
+        Ok(Ok(attempt)) => attempt,
+        Ok(Err(error)) => DriveError::Internal(format!("{error:#}")).into(),
         Err(_) => DriveError::Transient("the attempt timed out".into()).into(),
     };
-    if let Some(error @ (DriveError::Transient(_) | DriveError::Permanent(_))) = &attempt.error {
-        tracing::warn!(job.inspection_id, %error, "drive write failed");
+    if let Some(
+        error @ (DriveError::Transient(_) | DriveError::Permanent(_) | DriveError::Internal(_)),
+    ) = &attempt.error
+    {
+        tracing::warn!(job.inspection_id, %error, "delivery attempt failed");
     }
     Ok(record_attempt(&state.pool, job, &attempt).await?)
 }

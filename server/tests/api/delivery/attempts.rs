@@ -91,6 +91,21 @@ async fn one_rejected_photo_does_not_block_the_others() {
 }
 
 #[tokio::test]
+async fn unreadable_photo_is_a_server_error_that_does_not_block_the_others() {
+    let (app, client, _account) = start_with_drive(Yandex).await;
+    let mut inspection = TestInspection::create_draft(&client).await;
+    inspection.upload_photos(0..8).await;
+    let path = inspection.get_original_path(&app, 3);
+    std::fs::remove_file(&path).unwrap();
+    std::fs::create_dir(&path).unwrap();
+
+    inspection.send_acceptance().await;
+
+    inspection.wait_for_delay("serverError", 1).await;
+    assert_eq!(inspection.count_photos("delivered").await, 7);
+}
+
+#[tokio::test]
 async fn station_with_a_stalled_drive_does_not_block_another() {
     let (app, stalled_client, stalled_account) = start_with_drive(Yandex).await;
     stalled_account.pause_requests();

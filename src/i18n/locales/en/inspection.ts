@@ -44,6 +44,10 @@ const delays: Record<DelayReason, { title: string; remedy: string }> = {
     title: 'The drive refused a file',
     remedy: 'The photos are safe on our server. Check the folder on the drive, then retry.',
   },
+  serverError: {
+    title: 'A fault on our server',
+    remedy: 'No photo is lost. The server keeps trying.',
+  },
   subscriptionExpired: {
     title: 'Subscription has ended',
     remedy: 'The photos are safe on this phone and upload after renewal.',

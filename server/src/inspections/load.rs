@@ -2,6 +2,7 @@
 
 use std::collections::HashMap;
 
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::Slot;
@@ -16,10 +17,12 @@ type ByInspectionId<T> = HashMap<String, Vec<T>>;
 
 pub(super) async fn load_inspection(
     state: &AppState,
+    connection: &mut PgConnection,
     station_id: Uuid,
     inspection_id: &str,
 ) -> ApiResult<Inspection> {
-    let mut inspections = load_inspections(state, station_id, &[inspection_id.to_owned()]).await?;
+    let mut inspections =
+        load_inspections(state, connection, station_id, &[inspection_id.to_owned()]).await?;
     inspections
         .pop()
         .ok_or_else(|| Problem::not_found("inspection"))
@@ -31,6 +34,7 @@ pub(super) async fn load_inspection(
 /// revision, never older, and the change feed then sends the inspection again.
 pub(super) async fn load_inspections(
     state: &AppState,
+    connection: &mut PgConnection,
     station_id: Uuid,
     inspection_ids: &[String],
 ) -> ApiResult<Vec<Inspection>> {
@@ -49,12 +53,12 @@ pub(super) async fn load_inspections(
         station_id,
         inspection_ids,
     )
-    .fetch_all(&state.pool)
+    .fetch_all(&mut *connection)
     .await?;
-    let mut photos = load_photos(state, inspection_ids).await?;
+    let mut photos = load_photos(state, connection, inspection_ids).await?;
     let has_accepted_inspection = rows.iter().any(|row| row.accepted_at.is_some());
     let mut destinations = if has_accepted_inspection {
-        load_destinations(state, inspection_ids).await?
+        load_destinations(connection, inspection_ids).await?
     } else {
         HashMap::new()
     };
@@ -88,18 +92,19 @@ pub(super) async fn load_inspections(
 
 async fn load_photos(
     state: &AppState,
+    connection: &mut PgConnection,
     inspection_ids: &[String],
 ) -> ApiResult<ByInspectionId<Photo>> {
     let rows = sqlx::query!(
-        r#"SELECT photos.station_id, inspection_id, photo_id, slot AS "slot: Slot", version, taken_at,
+        r#"SELECT station_id, inspection_id, photo_id, slot AS "slot: Slot", version, taken_at,
                   byte_count, sha256, state AS "state: PhotoState", author_id,
-                  users.email AS "author_email?"
-           FROM photos LEFT JOIN users ON user_id = author_id
+                  (SELECT email FROM users WHERE user_id = author_id) AS author_email
+           FROM photos
            WHERE inspection_id = ANY($1)
            ORDER BY slot, version DESC, taken_at DESC, photo_id DESC"#,
         inspection_ids,
     )
-    .fetch_all(&state.pool)
+    .fetch_all(connection)
     .await?;
 
     let mut photos_by_inspection = ByInspectionId::<Photo>::new();
@@ -140,7 +145,7 @@ async fn load_photos(
 }
 
 async fn load_destinations(
-    state: &AppState,
+    connection: &mut PgConnection,
     inspection_ids: &[String],
 ) -> sqlx::Result<ByInspectionId<Destination>> {
     let rows = sqlx::query!(
@@ -155,7 +160,7 @@ async fn load_destinations(
            WHERE inspection_id = ANY($1)"#,
         inspection_ids,
     )
-    .fetch_all(&state.pool)
+    .fetch_all(connection)
     .await?;
 
     let mut destinations = ByInspectionId::new();

@@ -49,8 +49,9 @@ pub(super) async fn get_inspection(
     member: Member,
     Path(id): Path<ClientId>,
 ) -> ApiResult<Json<Inspection>> {
+    let mut connection = state.pool.acquire().await?;
     Ok(Json(
-        load_inspection(&state, member.station_id, id.as_str()).await?,
+        load_inspection(&state, &mut connection, member.station_id, id.as_str()).await?,
     ))
 }
 
@@ -95,8 +96,9 @@ pub(super) async fn list_inspections(
         }
         None => list_page_ids(&state.pool, station_id, &query, limit).await?,
     };
+    let mut connection = state.pool.acquire().await?;
     Ok(Json(InspectionPage {
-        items: load_inspections(&state, station_id, &inspection_ids).await?,
+        items: load_inspections(&state, &mut connection, station_id, &inspection_ids).await?,
         has_more: inspection_ids.len() == usize::from(limit),
         change_cursor,
     }))

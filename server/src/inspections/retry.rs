@@ -17,8 +17,8 @@ pub(super) async fn retry_inspection(
 ) -> ApiResult<Json<Inspection>> {
     let mut transaction = state.pool.begin().await?;
     delivery::requeue_deliveries(&mut transaction, member.station_id, Some(id.as_str())).await?;
+    let inspection =
+        load_inspection(&state, &mut transaction, member.station_id, id.as_str()).await?;
     transaction.commit().await?;
-    Ok(Json(
-        load_inspection(&state, member.station_id, id.as_str()).await?,
-    ))
+    Ok(Json(inspection))
 }

@@ -50,11 +50,9 @@ pub(super) async fn put_inspection(
     if stored.is_accepted || inspection.accepted_at.is_some() {
         delivery::schedule_delivery(&mut transaction, station_id, inspection_id).await?;
     }
+    let merged = load_inspection(&state, &mut transaction, station_id, inspection_id).await?;
     transaction.commit().await?;
-
-    Ok(Json(
-        load_inspection(&state, station_id, inspection_id).await?,
-    ))
+    Ok(Json(merged))
 }
 
 struct StoredState {

@@ -19,6 +19,7 @@ const MAX_UPLOAD_COUNT_AFTER_INTERRUPTION = 2;
 const UNREACHABLE_FAILURE_COUNT = 2;
 
 interface ActiveTask {
+  kind: QueueTask['kind'];
   controller: AbortController;
   isUploading: boolean;
   completion: Promise<void>;
@@ -116,8 +117,15 @@ export class UploadQueue {
       // After an abort, the phone no longer knows how far the request got.
       this.handleOutcome(task, controller.signal.aborted ? 'outdated' : outcome);
       this.startDueTasks();
+      this.publishActivity();
     });
-    this.activeTasks.set(key, { controller, isUploading, completion });
+    this.activeTasks.set(key, { kind: task.kind, controller, isUploading, completion });
+    this.publishActivity();
+  }
+
+  private publishActivity(): void {
+    const isTransferring = [...this.activeTasks.values()].some(({ kind }) => kind === 'transfer');
+    this.store.setState({ isTransferring });
   }
 
   private handleOutcome({ kind, inspection }: QueueTask, outcome: TaskOutcome): void {

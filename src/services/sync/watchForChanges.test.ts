@@ -3,7 +3,7 @@ import { buildAccount } from '../../testing/accounts';
 import { FakeWebSocket } from '../../testing/FakeWebSocket';
 import { captureAndAccept } from '../../testing/inspections';
 import { createProblemResponse } from '../../testing/stubServer';
-import { MINUTE_MS, TestPhone } from '../../testing/TestPhone';
+import { MINUTE_MS, TestPhone, UPLOAD_ROUTE } from '../../testing/TestPhone';
 import { watchForChanges } from './watchForChanges';
 
 let phone: TestPhone;
@@ -60,6 +60,38 @@ describe('the phone learns of a delivery', () => {
     }
 
     expect(phone.getStatus(id)).toBe('uploaded');
+  });
+});
+
+describe('the request for changes that were reported during a transfer', () => {
+  let sendResponses: () => Promise<void>;
+  const countLogRequests = () =>
+    phone.requestLog.filter((route) => route === 'GET /inspections').length;
+
+  beforeEach(async () => {
+    sendResponses = phone.deferResponses(UPLOAD_ROUTE);
+    await captureAndAccept(phone.services);
+    await phone.advanceTime();
+    phone.requestLog.length = 0;
+    await receiveMessage('inspectionsChanged');
+    await phone.advanceTime(10_000);
+    await receiveMessage('inspectionsChanged');
+  });
+
+  test('does not compete with the photos', () => {
+    expect(countLogRequests()).toBe(0);
+  });
+
+  test('is sent once when the transfers end', async () => {
+    await sendResponses();
+
+    expect(countLogRequests()).toBe(1);
+  });
+
+  test('is sent 15 seconds after the first report, if the transfers continue', async () => {
+    await phone.advanceTime(5000);
+
+    expect(countLogRequests()).toBe(1);
   });
 });
 

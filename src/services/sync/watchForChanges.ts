@@ -3,13 +3,17 @@ import type { Services } from '../Services';
 import { openEventSocket, type SocketEvent } from './eventSocket';
 
 const SYNC_INTERVAL_MS = 5 * 60_000;
+/** Photos have priority on the uplink: during a transfer, an event's requests wait at most this long. */
+const MAX_DEFERRAL_MS = 15_000;
 
 /** Synchronizes on sign-in, network return, server events and a timer. Returns a function that stops. */
 export function watchForChanges(services: Services, device: HeadlessDevice): () => void {
-  const { session, connectionStore, logSync } = services;
+  const { session, connectionStore, logSync, queue } = services;
   let connectionKey = '';
   let hasPullFailed = false;
+  let isAccountStale = false;
   let isSocketConnected = false;
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   let closeSocket: (() => void) | undefined;
 
   async function pullChanges(): Promise<void> {
@@ -17,14 +21,27 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
     hasPullFailed = result.status === 'rejected';
   }
 
+  function runRefresh(): void {
+    clearTimeout(refreshTimer);
+    refreshTimer = undefined;
+    void Promise.allSettled([isAccountStale && session.refreshAccount(), pullChanges()]);
+    isAccountStale = false;
+  }
+
+  function flushRefreshIfIdle(): void {
+    if (refreshTimer !== undefined && !queue.store.getState().isTransferring) runRefresh();
+  }
+
   function handleSocketEvent(event: SocketEvent): void {
-    if (event === 'accountChanged') void services.synchronize();
-    if (event === 'inspectionsChanged' || (event === 'heartbeat' && hasPullFailed))
-      void pullChanges();
     // Where a network blocks WebSockets, each failed connection serves as a poll.
-    if (event === 'ready' || (event === 'disconnected' && !isSocketConnected))
-      void Promise.allSettled([session.refreshAccount(), pullChanges()]);
+    const mayHaveMissedEvents =
+      event === 'ready' || (event === 'disconnected' && !isSocketConnected);
+    const hasChanges = event === 'inspectionsChanged' || (event === 'heartbeat' && hasPullFailed);
     isSocketConnected = event !== 'disconnected';
+    isAccountStale ||= mayHaveMissedEvents;
+    if (event === 'accountChanged') void services.synchronize();
+    if (mayHaveMissedEvents || hasChanges) refreshTimer ??= setTimeout(runRefresh, MAX_DEFERRAL_MS);
+    flushRefreshIfIdle();
   }
 
   function reconnectIfChanged(): void {
@@ -44,6 +61,7 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
   const subscriptions = [
     connectionStore.subscribe(reconnectIfChanged),
     session.store.subscribe(reconnectIfChanged),
+    queue.store.subscribe(flushRefreshIfIdle),
   ];
   reconnectIfChanged();
 
@@ -51,6 +69,7 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
     subscriptions.forEach((unsubscribe) => unsubscribe());
     clearInterval(syncTimer);
     closeSocket?.();
-    services.queue.stop();
+    clearTimeout(refreshTimer);
+    queue.stop();
   };
 }

@@ -29,6 +29,10 @@ export function buildDevServer(profile: BuildProfile): void {
   });
 }
 
+export function getBinaryPath(profile: BuildProfile, name: string): string {
+  return path.join(SERVER_DIRECTORY, 'target', profile, name);
+}
+
 export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -58,7 +62,7 @@ export class DevServer {
     // The fakes print every mail, which a caller reads from the mailbox instead.
     const stdout = component === 'fakes' ? 'ignore' : 'inherit';
     const child = spawn(
-      path.join(SERVER_DIRECTORY, 'target', profile, 'rakurs-dev'),
+      getBinaryPath(profile, 'rakurs-dev'),
       [
         `--only=${component}`,
         `--port=${apiPort}`,

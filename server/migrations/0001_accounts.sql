@@ -31,6 +31,9 @@ CREATE TABLE users (
 CREATE INDEX users_station_index ON users (station_id);
 CREATE UNIQUE INDEX users_administrator_index ON users (station_id) WHERE role = 'admin';
 
+-- Deleted users whom an inspection or a photo may still name. A scheduled job clears those.
+CREATE TABLE deleted_users (user_id uuid PRIMARY KEY);
+
 CREATE TABLE sessions (
     session_id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -1,7 +1,8 @@
 CREATE TABLE inspections (
     inspection_id text COLLATE "C" PRIMARY KEY,
     station_id uuid NOT NULL REFERENCES stations ON DELETE CASCADE,
-    expert_id uuid REFERENCES users ON DELETE SET NULL,
+    -- In users or in deleted_users.
+    expert_id uuid,
     plate text NOT NULL,
     plate_search_key text NOT NULL,
     note text,
@@ -58,7 +59,8 @@ CREATE TABLE photos (
     taken_at timestamptz NOT NULL,
     byte_count integer NOT NULL,
     sha256 text NOT NULL,
-    author_id uuid REFERENCES users ON DELETE SET NULL,
+    -- In users or in deleted_users.
+    author_id uuid,
     state photo_state NOT NULL DEFAULT 'receiving',
     -- The drive account that confirmed the photo, and the file's ID there.
     account_key text,

@@ -12,7 +12,7 @@ const EVERY_HOUR: &str = "0 0 * * * *";
 pub async fn start_scheduler(state: AppState) -> anyhow::Result<impl Future<Output = ()>> {
     let jobs = [
         create_job(&state, EVERY_30_SECONDS, billing::reconcile_due_payments)?,
-        create_job(&state, EVERY_HOUR, accounts::purge_deleted_stations)?,
+        create_job(&state, EVERY_HOUR, accounts::purge_deleted_accounts)?,
         create_job(&state, EVERY_HOUR, auth::purge_expired_codes)?,
         create_job(&state, EVERY_HOUR, auth::sessions::purge_idle_sessions)?,
         create_job(&state, EVERY_HOUR, cloud::expire_cloud_records)?,

@@ -1,52 +1,70 @@
 //! Phones cache each inspection with the addresses of its authors, so deleting a user changes every
 //! inspection that names them. A removed expert also has such inspections at former stations.
 
-use sqlx::PgConnection;
+use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::inspections::record_changes;
+use crate::inspections::{lock_station, record_changes};
 
-/// Takes the lock of `lock_station` on each station that `user_ids` belong to or are authors at.
-/// The fixed order keeps concurrent deletions from deadlocking.
-pub(super) async fn lock_author_stations(
-    transaction: &mut PgConnection,
+/// A whole history in one transaction would hold the station's lock, and its uploads, for a minute.
+const BATCH_SIZE: i64 = 200;
+
+/// Removes the deleted users `user_ids` from one batch of inspections.
+pub(super) async fn remove_authors_from_batch(
+    pool: &PgPool,
     user_ids: &[Uuid],
 ) -> sqlx::Result<()> {
+    let stations = sqlx::query!(
+        r#"SELECT station_id AS "station_id!", array_agg(inspection_id) AS "inspection_ids!"
+           FROM (
+               (SELECT station_id, inspection_id FROM inspections WHERE expert_id = ANY($1) LIMIT $2)
+               UNION
+               (SELECT station_id, inspection_id FROM photos WHERE author_id = ANY($1) LIMIT $2)
+           ) AS batch
+           GROUP BY station_id"#,
+        user_ids,
+        BATCH_SIZE,
+    )
+    .fetch_all(pool)
+    .await?;
+    for station in stations {
+        remove_authors(pool, station.station_id, &station.inspection_ids, user_ids).await?;
+    }
     sqlx::query!(
-        "SELECT FROM stations
-         WHERE station_id IN (
-             SELECT station_id FROM users WHERE user_id = ANY($1)
-             UNION SELECT station_id FROM inspections WHERE expert_id = ANY($1)
-             UNION SELECT station_id FROM photos WHERE author_id = ANY($1)
-         )
-         ORDER BY station_id
-         FOR NO KEY UPDATE",
+        "DELETE FROM deleted_users
+         WHERE user_id = ANY($1)
+           AND NOT EXISTS (SELECT FROM inspections WHERE expert_id = user_id)
+           AND NOT EXISTS (SELECT FROM photos WHERE author_id = user_id)",
         user_ids,
     )
-    .execute(transaction)
+    .execute(pool)
     .await?;
     Ok(())
 }
 
-/// Makes phones reload the accepted inspections that name one of `user_ids`.
-pub(super) async fn record_author_removal(
-    transaction: &mut PgConnection,
+async fn remove_authors(
+    pool: &PgPool,
+    station_id: Uuid,
+    inspection_ids: &[String],
     user_ids: &[Uuid],
 ) -> sqlx::Result<()> {
-    let stations = sqlx::query!(
-        r#"SELECT station_id, array_agg(inspection_id) AS "inspection_ids!"
-           FROM inspections JOIN stations USING (station_id)
-           WHERE deleted_at IS NULL AND accepted_at IS NOT NULL AND inspection_id IN (
-               SELECT inspection_id FROM inspections WHERE expert_id = ANY($1)
-               UNION SELECT inspection_id FROM photos WHERE author_id = ANY($1)
-           )
-           GROUP BY station_id"#,
+    let mut transaction = pool.begin().await?;
+    lock_station(&mut transaction, station_id).await?;
+    let accepted_ids = sqlx::query_scalar!(
+        "WITH changed_inspections AS (
+             UPDATE inspections SET expert_id = NULL
+             WHERE inspection_id = ANY($1) AND expert_id = ANY($2)
+         ), changed_photos AS (
+             UPDATE photos SET author_id = NULL
+             WHERE inspection_id = ANY($1) AND author_id = ANY($2)
+         )
+         SELECT inspection_id FROM inspections
+         WHERE inspection_id = ANY($1) AND accepted_at IS NOT NULL",
+        inspection_ids,
         user_ids,
     )
     .fetch_all(&mut *transaction)
     .await?;
-    for station in stations {
-        record_changes(transaction, station.station_id, &station.inspection_ids).await?;
-    }
-    Ok(())
+    record_changes(&mut transaction, station_id, &accepted_ids).await?;
+    transaction.commit().await
 }

@@ -6,10 +6,11 @@ use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::authorship::{lock_author_stations, record_author_removal};
+use super::authorship::remove_authors_from_batch;
 use crate::auth::{Administrator, Caller, Role};
 use crate::events::{Event, publish_event};
 use crate::http::{ApiResult, ErrorCode, Json, Problem};
+use crate::inspections::lock_station;
 use crate::photos::count_undelivered_photos;
 use crate::state::AppState;
 
@@ -54,31 +55,28 @@ pub(super) async fn delete_account(
         .station_id
         .filter(|_| caller.role == Some(Role::Admin));
     let mut transaction = state.pool.begin().await?;
-    let user_ids = sqlx::query_scalar!(
-        "SELECT user_id FROM users WHERE user_id = $1 OR station_id = $2",
-        caller.user_id,
-        administered_station_id,
-    )
-    .fetch_all(&mut *transaction)
-    .await?;
-    lock_author_stations(&mut transaction, &user_ids).await?;
     if let Some(station_id) = administered_station_id {
         let typed_name = request.station_name.as_deref();
         mark_station_deleted(&mut transaction, station_id, typed_name).await?;
     }
     if let Some(station_id) = caller.station_id {
+        // No upsert in progress may name the caller as an author after this commits.
+        lock_station(&mut transaction, station_id).await?;
         publish_event(&mut *transaction, station_id, Event::SessionsRevoked).await?;
     }
-    record_author_removal(&mut transaction, &user_ids).await?;
-    // `user_ids` lacks an expert who joined just before the station was locked.
-    sqlx::query!(
-        "DELETE FROM users WHERE user_id = $1 OR station_id = $2",
+    let user_ids = sqlx::query_scalar!(
+        "WITH deleted AS (DELETE FROM users WHERE user_id = $1 OR station_id = $2 RETURNING user_id)
+         INSERT INTO deleted_users SELECT user_id FROM deleted RETURNING user_id",
         caller.user_id,
         administered_station_id,
     )
-    .execute(&mut *transaction)
+    .fetch_all(&mut *transaction)
     .await?;
     transaction.commit().await?;
+    // The purge job continues a long history, and repeats a batch that failed.
+    if let Err(error) = remove_authors_from_batch(&state.pool, &user_ids).await {
+        tracing::warn!(%error, "cannot remove deleted users from inspections");
+    }
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -6,7 +6,7 @@ mod deletion;
 mod purge;
 
 pub use account::{Account, load_account};
-pub use purge::purge_deleted_stations;
+pub use purge::purge_deleted_accounts;
 use utoipa_axum::routes;
 
 use crate::http::ApiRouter;

@@ -1,10 +1,11 @@
 use uuid::Uuid;
 
+use super::authorship::remove_authors_from_batch;
 use crate::state::AppState;
 use crate::{cloud, photos};
 
-/// Removes the drive tokens, files and rows of every deleted station.
-pub async fn purge_deleted_stations(state: AppState) -> anyhow::Result<()> {
+/// Removes the drive tokens, files and rows of every deleted station, and every deleted user's ID.
+pub async fn purge_deleted_accounts(state: AppState) -> anyhow::Result<()> {
     let station_ids =
         sqlx::query_scalar!("SELECT station_id FROM stations WHERE deleted_at IS NOT NULL")
             .fetch_all(&state.pool)
@@ -14,7 +15,19 @@ pub async fn purge_deleted_stations(state: AppState) -> anyhow::Result<()> {
             tracing::error!(%station_id, "cannot purge a deleted station: {error:#}");
         }
     }
-    Ok(())
+    Ok(purge_user_ids(&state).await?)
+}
+
+async fn purge_user_ids(state: &AppState) -> sqlx::Result<()> {
+    loop {
+        let user_ids = sqlx::query_scalar!("SELECT user_id FROM deleted_users")
+            .fetch_all(&state.pool)
+            .await?;
+        if user_ids.is_empty() {
+            return Ok(());
+        }
+        remove_authors_from_batch(&state.pool, &user_ids).await?;
+    }
 }
 
 /// The row is deleted last, so that the next run repeats a purge that failed or was interrupted.

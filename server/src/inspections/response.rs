@@ -13,9 +13,9 @@ use crate::photos::PhotoState;
 pub(super) struct Inspection {
     pub id: String,
     pub station_id: Uuid,
-    /// Null once the expert's account is deleted, as is `expertEmail`.
     #[schema(required)]
     pub expert_id: Option<Uuid>,
+    /// Null once the expert's account is deleted. `expertId` follows with the next purge.
     #[schema(required)]
     pub expert_email: Option<String>,
     pub plate: String,

@@ -1,6 +1,6 @@
 use std::path::{Path, PathBuf};
 
-use rakurs_server::accounts::{load_account, purge_deleted_stations};
+use rakurs_server::accounts::{load_account, purge_deleted_accounts};
 use rakurs_server::auth::purge_expired_codes;
 use rakurs_server::auth::sessions::create_session;
 use rakurs_server::http::ErrorCode;
@@ -51,9 +51,45 @@ async fn no_row_refers_to_a_deleted_expert() {
 
     delete_user(&station.expert).await;
 
-    let mut rows = station.app.dump_database().await;
-    rows.retain(|row| row.contains(&station.expert.user_id.to_string()));
+    assert_no_row_refers_to_user(&station.app, &station.expert).await;
+}
+
+async fn assert_no_row_refers_to_user(app: &TestApp, user: &TestClient) {
+    let mut rows = app.dump_database().await;
+    rows.retain(|row| row.contains(&user.user_id.to_string()));
     assert_eq!(rows, [""; 0]);
+}
+
+/// Gives the expert more inspections than the deletion request handles itself.
+const INSERT_LONG_HISTORY: &str = "
+    INSERT INTO inspections (
+        inspection_id, station_id, expert_id, plate, plate_search_key, entry_started_at, accepted_at,
+        utc_offset_minutes, lat, lon, date_directory_name, directory_name, file_names
+    )
+    SELECT lpad(number::text, 21, '0'), station_id, user_id, 'A123', 'A123', now(), now(),
+           0, 0, 0, 'date', number, '{}'
+    FROM users, generate_series(1, 500) AS number WHERE role = 'expert'";
+
+#[tokio::test]
+async fn long_history_loses_the_address_of_a_deleted_expert_at_once() {
+    let (app, administrator, expert) = start_with_team().await;
+    app.execute_sql(INSERT_LONG_HISTORY).await;
+
+    delete_user(&expert).await;
+
+    let log = administrator.get("/inspections").await.expect_success();
+    assert_eq!(log["items"][0].get("expertEmail"), Some(&json!(null)));
+}
+
+#[tokio::test]
+async fn purge_removes_a_deleted_expert_from_a_long_history() {
+    let (app, _, expert) = start_with_team().await;
+    app.execute_sql(INSERT_LONG_HISTORY).await;
+    delete_user(&expert).await;
+
+    purge_deleted_accounts(app.state.clone()).await.unwrap();
+
+    assert_no_row_refers_to_user(&app, &expert).await;
 }
 
 /// Asserts that `delete_author` puts the expert's inspection in the change feed, without an author.
@@ -195,7 +231,7 @@ async fn purge_leaves_no_row_file_or_drive_token() {
          UPDATE rate_limit_counters SET expires_at = expires_at - interval '1 day'",
     )
     .await;
-    purge_deleted_stations(app.state.clone()).await.unwrap();
+    purge_deleted_accounts(app.state.clone()).await.unwrap();
     purge_expired_codes(app.state.clone()).await.unwrap();
     purge_expired_counters(app.state.clone()).await.unwrap();
 
@@ -209,7 +245,7 @@ async fn purge_keeps_the_files_on_the_drive() {
     let station = PopulatedStation::start().await;
 
     station.administrator.delete_station().await;
-    purge_deleted_stations(station.app.state.clone())
+    purge_deleted_accounts(station.app.state.clone())
         .await
         .unwrap();
 
@@ -224,7 +260,7 @@ async fn purge_keeps_the_rows_and_files_of_another_station() {
     let previous_rows = app.dump_database().await;
 
     app.create_administrator().await.delete_station().await;
-    purge_deleted_stations(app.state.clone()).await.unwrap();
+    purge_deleted_accounts(app.state.clone()).await.unwrap();
 
     assert_eq!(app.dump_database().await, previous_rows);
     assert!(draft.get_original_path(&app, 0).exists());

@@ -1,5 +1,5 @@
 use rakurs_dev::fakes::drive::{Fault, FaultKind, Operation};
-use rakurs_server::accounts::purge_deleted_stations;
+use rakurs_server::accounts::purge_deleted_accounts;
 use rakurs_server::cloud::CloudProvider::Google;
 use rakurs_server::cloud::expire_cloud_records;
 
@@ -161,7 +161,7 @@ async fn reuses_a_directory_that_a_purged_station_created() {
     station.link_account("station").await;
     station.write_inspection("Inspections/2027-01-09/A").await;
     station.administrator.delete_station().await;
-    purge_deleted_stations(station.app.state.clone())
+    purge_deleted_accounts(station.app.state.clone())
         .await
         .unwrap();
     station.administrator = remaining_administrator;

@@ -54,7 +54,8 @@ export function CameraSession({ onSelectSlot, ...options }: CameraSessionProps):
           />
         </Viewfinder>
         <ViewfinderMessages inspection={inspection} slot={slot} state={state} />
-        {state.step === 'aiming' && (
+        {/* On a small phone, the strip would cover one end of a vehicle in landscape. */}
+        {state.step === 'aiming' && rotationDegrees === 0 && (
           <SlotStrip inspection={inspection} currentSlot={slot} onSelect={onSelectSlot} />
         )}
       </Column>

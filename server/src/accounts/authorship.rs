@@ -7,38 +7,43 @@ use uuid::Uuid;
 use crate::inspections::{lock_station, record_changes};
 
 /// A whole history in one transaction would hold the station's lock, and its uploads, for a minute.
-const BATCH_SIZE: i64 = 200;
+const BATCH_SIZE: u16 = 200;
 
 /// Removes the deleted users `user_ids` from one batch of inspections.
 pub(super) async fn remove_authors_from_batch(
     pool: &PgPool,
     user_ids: &[Uuid],
 ) -> sqlx::Result<()> {
+    // Without ORDER BY, PostgreSQL scans the whole table in the hope of reaching LIMIT early.
     let stations = sqlx::query!(
         r#"SELECT station_id AS "station_id!", array_agg(inspection_id) AS "inspection_ids!"
            FROM (
-               (SELECT station_id, inspection_id FROM inspections WHERE expert_id = ANY($1) LIMIT $2)
-               UNION
-               (SELECT station_id, inspection_id FROM photos WHERE author_id = ANY($1) LIMIT $2)
+               (SELECT station_id, inspection_id FROM inspections
+                WHERE expert_id = ANY($1) ORDER BY expert_id LIMIT $2)
+               UNION ALL
+               (SELECT station_id, inspection_id FROM photos
+                WHERE author_id = ANY($1) ORDER BY author_id LIMIT $2)
            ) AS batch
            GROUP BY station_id"#,
         user_ids,
-        BATCH_SIZE,
+        i64::from(BATCH_SIZE),
     )
     .fetch_all(pool)
     .await?;
+    let mut row_count = 0;
     for station in stations {
         remove_authors(pool, station.station_id, &station.inspection_ids, user_ids).await?;
+        row_count += station.inspection_ids.len();
     }
-    sqlx::query!(
-        "DELETE FROM deleted_users
-         WHERE user_id = ANY($1)
-           AND NOT EXISTS (SELECT FROM inspections WHERE expert_id = user_id)
-           AND NOT EXISTS (SELECT FROM photos WHERE author_id = user_id)",
-        user_ids,
-    )
-    .execute(pool)
-    .await?;
+    let is_last_batch = row_count < usize::from(BATCH_SIZE);
+    if is_last_batch {
+        sqlx::query!(
+            "DELETE FROM deleted_users WHERE user_id = ANY($1)",
+            user_ids
+        )
+        .execute(pool)
+        .await?;
+    }
     Ok(())
 }
 

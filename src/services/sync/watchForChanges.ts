@@ -3,7 +3,7 @@ import type { Services } from '../Services';
 import { openEventSocket, type SocketEvent } from './eventSocket';
 
 const SYNC_INTERVAL_MS = 5 * 60_000;
-/** Photos have priority on the uplink: during a transfer, an event's requests wait at most this long. */
+/** Photos have priority on the uplink: during a transfer, reported changes wait at most this long. */
 const MAX_DEFERRAL_MS = 15_000;
 
 /** Synchronizes on sign-in, network return, server events and a timer. Returns a function that stops. */
@@ -13,23 +13,21 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
   let hasPullFailed = false;
   let isAccountStale = false;
   let isSocketConnected = false;
-  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+  let pullTimer: ReturnType<typeof setTimeout> | undefined;
   let closeSocket: (() => void) | undefined;
 
   async function pullChanges(): Promise<void> {
+    clearTimeout(pullTimer);
+    pullTimer = undefined;
     const [result] = await Promise.allSettled([logSync.pullChanges()]);
     hasPullFailed = result.status === 'rejected';
   }
 
-  function runRefresh(): void {
-    clearTimeout(refreshTimer);
-    refreshTimer = undefined;
-    void Promise.allSettled([isAccountStale && session.refreshAccount(), pullChanges()]);
+  function sendDeferredRequests(): void {
+    if (queue.store.getState().isTransferring) return;
+    if (pullTimer !== undefined) void pullChanges();
+    if (isAccountStale) session.refreshAccount().catch(() => {});
     isAccountStale = false;
-  }
-
-  function flushRefreshIfIdle(): void {
-    if (refreshTimer !== undefined && !queue.store.getState().isTransferring) runRefresh();
   }
 
   function handleSocketEvent(event: SocketEvent): void {
@@ -40,8 +38,8 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
     isSocketConnected = event !== 'disconnected';
     isAccountStale ||= mayHaveMissedEvents;
     if (event === 'accountChanged') void services.synchronize();
-    if (mayHaveMissedEvents || hasChanges) refreshTimer ??= setTimeout(runRefresh, MAX_DEFERRAL_MS);
-    flushRefreshIfIdle();
+    if (mayHaveMissedEvents || hasChanges) pullTimer ??= setTimeout(pullChanges, MAX_DEFERRAL_MS);
+    sendDeferredRequests();
   }
 
   function reconnectIfChanged(): void {
@@ -61,7 +59,7 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
   const subscriptions = [
     connectionStore.subscribe(reconnectIfChanged),
     session.store.subscribe(reconnectIfChanged),
-    queue.store.subscribe(flushRefreshIfIdle),
+    queue.store.subscribe(sendDeferredRequests),
   ];
   reconnectIfChanged();
 
@@ -69,7 +67,7 @@ export function watchForChanges(services: Services, device: HeadlessDevice): () 
     subscriptions.forEach((unsubscribe) => unsubscribe());
     clearInterval(syncTimer);
     closeSocket?.();
-    clearTimeout(refreshTimer);
+    clearTimeout(pullTimer);
     queue.stop();
   };
 }

@@ -14,7 +14,7 @@ pub(super) async fn remove_authors_from_batch(
     pool: &PgPool,
     user_ids: &[Uuid],
 ) -> sqlx::Result<()> {
-    // Without ORDER BY, PostgreSQL scans the whole table in the hope of reaching LIMIT early.
+    // Without ORDER BY, the planner picks a sequential scan, which reads every row if none matches.
     let stations = sqlx::query!(
         r#"SELECT station_id AS "station_id!", array_agg(inspection_id) AS "inspection_ids!"
            FROM (

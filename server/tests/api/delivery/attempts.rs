@@ -90,16 +90,29 @@ async fn one_rejected_photo_does_not_block_the_others() {
     assert_eq!(inspection.count_photos("delivered").await, 7);
 }
 
-#[tokio::test]
-async fn unreadable_photo_is_a_server_error_that_does_not_block_the_others() {
+async fn accept_with_unreadable_photo() -> (TestApp, TestInspection) {
     let (app, client, _account) = start_with_drive(Yandex).await;
     let mut inspection = TestInspection::create_draft(&client).await;
     inspection.upload_photos(0..8).await;
     let path = inspection.get_original_path(&app, 3);
     std::fs::remove_file(&path).unwrap();
     std::fs::create_dir(&path).unwrap();
-
     inspection.send_acceptance().await;
+    (app, inspection)
+}
+
+#[tokio::test]
+async fn unreadable_photo_starts_the_backoff_as_a_server_error() {
+    let (app, inspection) = accept_with_unreadable_photo().await;
+
+    let delay = inspection.wait_for_delay("serverError", 1).await;
+
+    assert_eq!(get_backoff_minutes(&app, &delay).await, 1);
+}
+
+#[tokio::test]
+async fn unreadable_photo_does_not_block_the_others() {
+    let (_app, inspection) = accept_with_unreadable_photo().await;
 
     inspection.wait_for_delay("serverError", 1).await;
     assert_eq!(inspection.count_photos("delivered").await, 7);

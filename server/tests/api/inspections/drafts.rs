@@ -4,6 +4,7 @@ use crate::support::{TestApp, TestInspection, wait_until};
 
 const BACKDATE_INSPECTIONS: &str = "UPDATE inspections SET updated_at = now() - interval '31 days'";
 
+/// The count is a minimum, because the server's own hourly purge may wait for the same lock.
 async fn wait_for_blocked_queries(app: &TestApp, min_count: i64) {
     wait_until("the queries wait for a lock", async || {
         let query = sqlx::query_scalar::<_, i64>(
